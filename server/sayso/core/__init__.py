@@ -1,0 +1,1 @@
+"""Settings, database, clock, errors, logging, task queue and rate limits."""

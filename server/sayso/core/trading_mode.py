@@ -1,0 +1,6 @@
+from enum import StrEnum
+
+
+class TradingMode(StrEnum):
+    PAPER = "paper"
+    LIVE = "live"

@@ -1,0 +1,1 @@
+"""The history of signals, decisions, orders, fills and exits."""

@@ -1,0 +1,1 @@
+"""The outbox and its socket, push and mail delivery."""

@@ -1,0 +1,1 @@
+"""The minute scan, fan-out and the quote job."""

@@ -1,0 +1,1 @@
+"""XP, daily tasks, seasons and the leaderboard."""

@@ -1,0 +1,1 @@
+"""Candidates, signals, sizing, expiry and outcomes."""

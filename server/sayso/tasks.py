@@ -1,0 +1,5 @@
+"""Every background task."""
+
+
+TASKS = [
+]

@@ -1,0 +1,1 @@
+"""Orders, positions, risk limits, approval and reconciliation."""

@@ -1,0 +1,1 @@
+"""Users, auth sessions and the CurrentUser dependency."""
