@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+type Props = { onRequestClose: () => void; animationType: 'none' | 'fade'; children: ReactNode };
+
+/** The keyboard-aware modal window behind Sheet and ConfirmDialog. Android back requests a close. */
+export function Overlay({ onRequestClose, animationType, children }: Props) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={animationType}
+      onRequestClose={onRequestClose}
+    >
+      {/* A Modal is a separate native window on Android, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export { playErrorHaptic, playSelectionHaptic, playThresholdHaptic } from './haptics';
+export { durations, springs, timings } from './tokens';
+export { useReducedMotion } from 'react-native-reanimated';
