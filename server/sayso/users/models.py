@@ -1,9 +1,15 @@
 from datetime import datetime
+from enum import StrEnum
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sayso.core.database import Base, UserForeignKey, UuidPrimaryKey
 from sayso.core.trading_mode import TradingMode
+
+
+class PushPlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
 
 
 class User(Base):
@@ -23,10 +29,20 @@ class User(Base):
     trade_alerts_on: Mapped[bool] = mapped_column(default=True)
     default_protective_exits: Mapped[bool] = mapped_column(default=True)
 
+    @property
+    def is_email_verified(self) -> bool:
+        return self.email_verified_at is not None
+
 
 class AuthSession(Base):
+    """One sign-in on one phone. Deleting the row revokes its token and stops its pushes."""
+
     __tablename__ = "auth_sessions"
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UserForeignKey] = mapped_column(index=True)
     created_at: Mapped[datetime]
+    push_token: Mapped[str | None] = mapped_column(unique=True)
+    push_platform: Mapped[PushPlatform | None]
+
+    user: Mapped[User] = relationship(lazy="raise")
