@@ -1,0 +1,31 @@
+import uuid
+from datetime import UTC, datetime
+
+from sqlalchemy import delete
+
+from sayso.billing.models import Entitlement, Store, SubscriptionStatus
+from sayso.billing.plans import PRODUCT_ID_BY_PLAN, Plan
+
+DISTANT_EXPIRY = datetime(2099, 1, 1, 12, tzinfo=UTC)
+
+
+def grant_plan(session, user, plan, expires_at=DISTANT_EXPIRY):
+    """Replace the entitlements of `user` with one for `plan` that no store is asked about."""
+    session.execute(delete(Entitlement).where(Entitlement.user_id == user.id))
+    if plan != Plan.NONE:
+        session.add(
+            Entitlement(
+                user_id=user.id,
+                store=Store.APP_STORE,
+                subscription_key=uuid.uuid4().hex,
+                is_sandbox=True,
+                product_id=PRODUCT_ID_BY_PLAN[plan],
+                plan=plan,
+                renewal_plan=plan,
+                status=SubscriptionStatus.ACTIVE,
+                expires_at=expires_at,
+                access_ends_at=expires_at,
+                verified_at=user.created_at,
+            )
+        )
+    session.commit()
