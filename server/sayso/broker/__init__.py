@@ -1,0 +1,1 @@
+"""Brokerage connections and the Alpaca trading adapter."""

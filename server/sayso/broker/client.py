@@ -8,7 +8,6 @@ from sayso.broker.types import (
     BrokerOrder,
     BrokerPosition,
     EquityPoint,
-    RateLimit,
 )
 
 
@@ -17,10 +16,6 @@ class BrokerClient(Protocol):
 
     A read is retried once, without a delay. A write is never retried.
     """
-
-    @property
-    def rate_limit(self) -> RateLimit | None:
-        """The account's request allowance, as of this client's latest response."""
 
     def get_account(self) -> BrokerAccount: ...
 

@@ -1,0 +1,1 @@
+"""Market calendar, bars and quotes."""

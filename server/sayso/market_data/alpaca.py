@@ -4,12 +4,14 @@ from collections.abc import Callable, Collection, Iterator
 from datetime import UTC, date, datetime, time
 from decimal import Decimal
 from typing import Any, TypeVar
-from zoneinfo import ZoneInfo
 
 import httpx
+import structlog
 from tenacity import retry, retry_if_exception, stop_after_attempt
 
-from sayso.market_data.provider import MarketDataError
+from sayso.core.clock import NEW_YORK
+from sayso.core.settings.alpaca import AlpacaMarketDataSettings
+from sayso.market_data.provider import MarketDataError, MarketDataProvider
 from sayso.market_data.types import (
     Bar,
     CorporateActions,
@@ -22,7 +24,7 @@ from sayso.market_data.types import (
     TradingDay,
 )
 
-NEW_YORK = ZoneInfo("America/New_York")
+logger = structlog.get_logger()
 
 Page = TypeVar("Page")
 
@@ -121,7 +123,8 @@ class AlpacaMarketData:
                 body = self._fetch_json(url, params)
                 page = parse_page(body)
             except (httpx.HTTPError, ArithmeticError, KeyError, TypeError, ValueError) as error:
-                raise MarketDataError(f"GET {url} failed with {error!r}") from error
+                logger.warning("market_data_request_failed", url=url, error=repr(error))
+                raise MarketDataError from error
             yield page
             # A page can be short while more remain, so only the token ends the loop.
             if "next_page_token" not in body or not body["next_page_token"]:
@@ -134,6 +137,19 @@ class AlpacaMarketData:
             url, params=params, headers=self._headers, timeout=REQUEST_TIMEOUT_SECONDS
         )
         return response.raise_for_status().json()
+
+
+def create_market_data_provider(
+    http_client: httpx.Client, settings: AlpacaMarketDataSettings
+) -> MarketDataProvider:
+    return AlpacaMarketData(
+        http_client,
+        data_url=settings.alpaca_data_base_url,
+        trading_url=settings.alpaca_calendar_base_url,
+        key_id=settings.alpaca_api_key_id,
+        secret_key=settings.alpaca_api_secret_key.get_secret_value(),
+        feed=settings.alpaca_data_feed,
+    )
 
 
 def _parse_calendar(rows: Any) -> list[TradingDay]:

@@ -1,13 +1,17 @@
-"""The rule for which price may gate an order or move a stop."""
+"""Current prices, and the rule for which of them may gate an order or move a stop."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from decimal import Decimal
+from typing import cast
 
+from sayso.core.runtime import Runtime
+from sayso.market_data.alpaca import create_market_data_provider
 from sayso.market_data.provider import MarketDataProvider
 from sayso.market_data.types import Quote, Snapshot
 
+LAST_PRICES_KEY = "last-prices"
 MAX_PRICE_AGE = timedelta(seconds=60)
 
 # A single exchange's spread can reach several percent on a liquid stock. This limit is half of
@@ -22,10 +26,6 @@ class TrustedPrice:
     at: datetime
     bid_price: Decimal
     ask_price: Decimal
-
-    @property
-    def mid_price(self) -> Decimal:
-        return (self.bid_price + self.ask_price) / 2
 
 
 def select_trusted_price(snapshot: Snapshot, now: datetime) -> TrustedPrice | None:
@@ -47,6 +47,28 @@ def fetch_trusted_prices(
         for symbol, snapshot in provider.get_snapshots(symbols).items()
         if (price := select_trusted_price(snapshot, now))
     }
+
+
+def fetch_prices(runtime: Runtime, symbols: Collection[str]) -> dict[str, Decimal]:
+    """Return what a buy would pay, omitting symbols without a trustworthy price."""
+    provider = create_market_data_provider(runtime.http_client, runtime.settings)
+    prices = fetch_trusted_prices(provider, symbols, runtime.clock.get_time())
+    return {symbol: price.ask_price for symbol, price in prices.items()}
+
+
+def cache_prices(runtime: Runtime, prices: Mapping[str, Decimal]) -> None:
+    if prices:
+        runtime.redis.hset(
+            LAST_PRICES_KEY, mapping={symbol: str(price) for symbol, price in prices.items()}
+        )
+
+
+def get_cached_prices(runtime: Runtime, symbols: Collection[str]) -> dict[str, Decimal]:
+    """Return the last cached prices. They can be of any age, so they are for display only."""
+    if not symbols:
+        return {}
+    values = cast(list[str | None], runtime.redis.hmget(LAST_PRICES_KEY, list(symbols)))
+    return {symbol: Decimal(value) for symbol, value in zip(symbols, values, strict=True) if value}
 
 
 def _has_narrow_spread(quote: Quote) -> bool:

@@ -2,11 +2,15 @@ from collections.abc import Collection
 from datetime import date, datetime
 from typing import Protocol
 
+from sayso.core.errors import ServiceUnavailableError
 from sayso.market_data.types import Bar, CorporateActions, Snapshot, Timeframe, TradingDay
 
 
-class MarketDataError(Exception):
+class MarketDataError(ServiceUnavailableError):
     """The provider was unreachable, refused the request or sent an invalid response."""
+
+    code = "market_data_unavailable"
+    message = "Market data is unavailable right now. Try again in a moment."
 
 
 class MarketDataProvider(Protocol):

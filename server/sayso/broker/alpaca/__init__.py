@@ -1,0 +1,1 @@
+"""The brokerage Protocols, implemented on the Alpaca HTTP API."""

@@ -1,6 +1,5 @@
 """`BrokerClient` on Alpaca's Trading API."""
 
-import math
 import time
 from datetime import datetime
 from decimal import Decimal
@@ -23,13 +22,13 @@ from sayso.broker.errors import (
     BrokerUnavailableError,
     BrokerUnknownOutcomeError,
 )
+from sayso.broker.request_budget import RequestBudget
 from sayso.broker.types import (
     BrokerAccount,
     BrokerFill,
     BrokerOrder,
     BrokerPosition,
     EquityPoint,
-    RateLimit,
 )
 
 REQUEST_TIMEOUT_SECONDS = 5.0
@@ -63,13 +62,14 @@ class AlpacaClient:
         http_client: httpx.Client,
         base_url: str,
         access_token: str,
-        total_timeout_seconds: float = math.inf,
+        request_budget: RequestBudget,
+        total_timeout_seconds: float,
     ) -> None:
         self._http_client = http_client
         self._base_url = base_url.rstrip("/")
         self._headers = {"Authorization": f"Bearer {access_token}"}
         self._deadline = time.monotonic() + total_timeout_seconds
-        self.rate_limit: RateLimit | None = None
+        self._request_budget = request_budget
 
     def get_account(self) -> BrokerAccount:
         return parse_body(self._send_read(ACCOUNT_PATH), ACCOUNT)
@@ -187,6 +187,7 @@ class AlpacaClient:
         reraise=True,
     )
     def _send_read(self, path: str, **params: str | int) -> httpx.Response:
+        self._request_budget.check_read()
         return self._send_request("GET", path, params=params)
 
     def _send_request(self, method: str, path: str, **options: Any) -> httpx.Response:
@@ -197,7 +198,8 @@ class AlpacaClient:
             method, self._base_url + path, headers=self._headers, timeout=timeout, **options
         )
         response = send_request(self._http_client, request)
-        self.rate_limit = parse_rate_limit(response) or self.rate_limit
+        if rate_limit := parse_rate_limit(response):
+            self._request_budget.record_rate_limit(rate_limit)
         if response.is_success:
             return response
         if is_possible_authentication_failure(response):

@@ -1,0 +1,61 @@
+from collections.abc import Callable, Collection, Mapping
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Generic, TypeVar, cast
+
+from pydantic import TypeAdapter
+
+from sayso.core.runtime import Runtime
+
+Value = TypeVar("Value")
+
+# Redis expiry only frees memory. Freshness is measured on the runtime's clock.
+ENTRY_RETENTION = timedelta(days=7)
+
+
+@dataclass(frozen=True)
+class ReadThroughCache(Generic[Value]):
+    """A Redis cache that serves stale values while their source raises `source_error`."""
+
+    name: str
+    entry_adapter: TypeAdapter[tuple[datetime, Value]]
+    max_age: timedelta
+    source_error: type[Exception]
+
+    def load_values(
+        self,
+        runtime: Runtime,
+        keys: Collection[str],
+        fetch_values: Callable[[list[str]], Mapping[str, Value]],
+    ) -> dict[str, Value]:
+        """Return values by key. A key is absent if it was never cached and its fetch failed."""
+        now = runtime.clock.get_time()
+        entries = self._read_entries(runtime, keys)
+        values = {key: value for key, (_, value) in entries.items()}
+        fresh_keys = {key for key, (at, _) in entries.items() if now - at < self.max_age}
+        outdated_keys = [key for key in keys if key not in fresh_keys]
+        if not outdated_keys:
+            return values
+        try:
+            fetched_values = fetch_values(outdated_keys)
+        except self.source_error:
+            return values
+        self._write_entries(runtime, fetched_values, now)
+        return {**values, **fetched_values}
+
+    def _read_entries(
+        self, runtime: Runtime, keys: Collection[str]
+    ) -> dict[str, tuple[datetime, Value]]:
+        texts = cast(list[str | None], runtime.redis.mget([f"{self.name}:{key}" for key in keys]))
+        return {
+            key: self.entry_adapter.validate_json(text)
+            for key, text in zip(keys, texts, strict=True)
+            if text
+        }
+
+    def _write_entries(self, runtime: Runtime, values: Mapping[str, Value], now: datetime) -> None:
+        with runtime.redis.pipeline(transaction=False) as pipeline:
+            for key, value in values.items():
+                entry = self.entry_adapter.dump_json((now, value))
+                pipeline.set(f"{self.name}:{key}", entry, ex=ENTRY_RETENTION)
+            pipeline.execute()
