@@ -40,7 +40,7 @@ def get_first_present(values: FloatArray) -> FloatArray:
 
 def get_previous_present(values: FloatArray) -> FloatArray:
     """For each cell, the nearest value to its left that is not missing."""
-    columns = np.arange(values.shape[1], dtype=np.int16)
+    columns = np.arange(values.shape[1], dtype=np.int32)
     latest_columns = np.maximum.accumulate(np.isfinite(values) * columns, axis=1)
     previous = np.full_like(values, np.nan)
     previous[:, 1:] = np.take_along_axis(values, latest_columns[:, :-1], axis=1)

@@ -18,10 +18,10 @@ ONE_MINUTE = timedelta(minutes=1)
 
 
 class BarLike(Protocol):
-    """Any OHLCV record. `timestamp` is the bar's start and is time-zone aware."""
+    """Any OHLCV record. `starts_at` is time-zone aware."""
 
     @property
-    def timestamp(self) -> datetime: ...
+    def starts_at(self) -> datetime: ...
     @property
     def open(self) -> SupportsFloat: ...
     @property
@@ -35,7 +35,7 @@ class BarLike(Protocol):
 
 
 class Bar(NamedTuple):
-    timestamp: datetime
+    starts_at: datetime
     open: float
     high: float
     low: float
@@ -95,11 +95,11 @@ def build_bar_matrix(
     column_count: int,
     get_column: Callable[[datetime], int],
 ) -> BarMatrix:
-    """Put each bar in column `get_column(bar.timestamp)`, dropping those out of range."""
+    """Put each bar in column `get_column(bar.starts_at)`, dropping those out of range."""
     values = np.full((5, len(symbols), column_count), np.nan)
     for row, symbol in enumerate(symbols):
         for bar in bars_by_symbol.get(symbol, ()):
-            column = get_column(bar.timestamp)
+            column = get_column(bar.starts_at)
             if 0 <= column < column_count:
                 fields = (bar.open, bar.high, bar.low, bar.close, bar.volume)
                 values[:, row, column] = [float(field) for field in fields]

@@ -10,6 +10,7 @@ from sayso.engine.arrays import (
     compute_row_maximum,
     compute_row_mean,
     compute_row_median,
+    get_first_present,
     get_previous_present,
 )
 from sayso.engine.bars import (
@@ -38,6 +39,7 @@ MIN_OPENING_SESSION_COUNT = 5
 MIN_OPENING_BAR_COUNT = 8
 # Below this, a stop rounded to the cent is no longer at its intended distance.
 MIN_ATR = 0.05
+MAX_ATR_TO_PRICE_RATIO = 0.15
 
 
 @dataclass(frozen=True)
@@ -77,11 +79,12 @@ def compute_daily_context(daily: BarMatrix, opening_volumes: FloatArray) -> Dail
             & np.isfinite(recent_closes).all(axis=1)
             & (np.isfinite(opening_volumes).sum(axis=1) >= MIN_OPENING_SESSION_COUNT)
             & (atr >= MIN_ATR)
+            & (atr <= MAX_ATR_TO_PRICE_RATIO * recent_closes[:, -1])
         ),
         atr=atr,
         previous_close=recent_closes[:, -1],
         close_before_three_days=recent_closes[:, 0],
-        close_before_twenty_days=get_previous_present(daily.close)[:, -MONTH_SESSION_COUNT],
+        close_before_twenty_days=get_first_present(daily.close[:, -MONTH_SESSION_COUNT:]),
         twenty_day_high=compute_row_maximum(daily.high[:, -MONTH_SESSION_COUNT:]),
         fifty_day_mean=compute_row_mean(daily.close),
         has_three_lower_closes=np.all(np.diff(recent_closes, axis=1) < 0, axis=1),

@@ -43,7 +43,7 @@ def compute_features(analysis: SetupAnalysis, rows: IntArray, columns: IntArray)
         "gap": (analysis.open_price[rows], previous_close),
         "day_change": (price, previous_close),
         "three_day_change": (previous_close, context.close_before_three_days[rows]),
-        "twenty_day_change": (previous_close, context.close_before_twenty_days[rows]),
+        "twenty_day_change": (price, context.close_before_twenty_days[rows]),
         "trend": (price, context.fifty_day_mean[rows]),
         "vwap_distance": (price, _compute_vwap(analysis, rows, columns)),
     }

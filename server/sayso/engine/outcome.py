@@ -73,7 +73,7 @@ def advance_trade(
         return progress
     first_start = plan.proposed_at.replace(second=0, microsecond=0) + APPROVAL_DELAY
     last_start = min(now, plan.fifth_close_at) - ONE_MINUTE
-    held_bars = [bar for bar in bars if first_start <= bar.timestamp <= last_start]
+    held_bars = [bar for bar in bars if first_start <= bar.starts_at <= last_start]
     if held_bars:
         fill_price = progress.fill_price or float(held_bars[0].open)
         progress = TradeProgress(fill_price, last_price=float(held_bars[-1].close))
@@ -89,7 +89,7 @@ def advance_trade(
         index, exit_price = stop_fill
         is_gap = exit_price < plan.stop_price
         reason = OutcomeReason.GAP_THROUGH_STOP if is_gap else OutcomeReason.STOP
-        exited_at = held_bars[index].timestamp
+        exited_at = held_bars[index].starts_at
     elif now >= plan.fifth_close_at:
         reason = OutcomeReason.FIFTH_CLOSE
         exit_price, exited_at = progress.last_price, plan.fifth_close_at

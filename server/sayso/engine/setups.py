@@ -17,6 +17,8 @@ from sayso.engine.quality import (
 )
 
 CLOSING_BLACKOUT_MINUTES = 15
+# Longer than one minute, so that a late bar, a missed scan or a full scan loses no breakout.
+BREAKOUT_WINDOW_MINUTES = 3
 MIN_RELATIVE_VOLUME = 1.5
 MAX_RELATIVE_VOLUME = 20
 MIN_GAP_ATR = 0.5
@@ -50,12 +52,22 @@ class SetupAnalysis:
     opening_high: FloatArray
     relative_volume: FloatArray
     setup_indexes: IntArray
-    # Per symbol and minute: the price is above the setup's level, and the data is trustworthy.
+    # Per symbol and minute: the data is trustworthy and the time of day allows a proposal.
+    is_tradable: BoolArray
+    # Per symbol and minute: tradable, with a close above the setup's level.
     is_active: BoolArray
+    # The column of the day's first close above that level.
     breakout_columns: IntArray
 
     def get_setup(self, row: int) -> Setup:
         return list(Setup)[int(self.setup_indexes[row])]
+
+    def find_breakouts(self, first_column: int = 0) -> tuple[IntArray, IntArray]:
+        """The rows and columns at which a breakout is recent enough to be proposed."""
+        rows, offsets = np.nonzero(self.is_active[:, first_column:])
+        columns = first_column + offsets
+        is_recent = columns - self.breakout_columns[rows] < BREAKOUT_WINDOW_MINUTES
+        return rows[is_recent], columns[is_recent]
 
 
 def analyze_setups(session: SessionBars, context: DailyContext) -> SetupAnalysis:
@@ -85,6 +97,13 @@ def analyze_setups(session: SessionBars, context: DailyContext) -> SetupAnalysis
     is_spike = find_price_spikes(bars.close, context.atr)
     is_above_level = (bars.close > breakout_level[:, None]) & ~is_spike
     elapsed_minutes = np.arange(1, bars.column_count + 1)
+    is_tradable = (
+        is_eligible[:, None]
+        & np.isfinite(bars.close)
+        & find_stable_minutes(bars.close, is_spike)
+        & (elapsed_minutes > OPENING_RANGE_MINUTES)
+        & (elapsed_minutes < session.scheduled_minute_count - CLOSING_BLACKOUT_MINUTES)
+    )
     return SetupAnalysis(
         context=context,
         valid_bars=bars,
@@ -92,11 +111,7 @@ def analyze_setups(session: SessionBars, context: DailyContext) -> SetupAnalysis
         opening_high=opening_high,
         relative_volume=relative_volume,
         setup_indexes=np.select([is_pullback, is_gap_up, has_high_volume], [0, 1, 2], default=3),
-        is_active=(
-            is_above_level
-            & is_eligible[:, None]
-            & find_stable_minutes(bars.close, is_spike)
-            & (elapsed_minutes < session.scheduled_minute_count - CLOSING_BLACKOUT_MINUTES)
-        ),
+        is_tradable=is_tradable,
+        is_active=is_tradable & is_above_level,
         breakout_columns=is_above_level.argmax(axis=1),
     )

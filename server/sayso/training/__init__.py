@@ -1,0 +1,1 @@
+"""Offline work on recorded bars: download, training, evaluation and backtest."""

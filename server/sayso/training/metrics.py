@@ -1,0 +1,121 @@
+"""The figures that both the backtest and the walk-forward evaluation report."""
+
+from dataclasses import dataclass
+
+import numpy as np
+import pandas as pd
+from sklearn.metrics import brier_score_loss, roc_auc_score
+
+from sayso.engine.bars import BoolArray, FloatArray
+from sayso.training.history import HistoryError
+
+CALIBRATION_BIN_COUNT = 10
+RESAMPLE_COUNT = 2000
+SIMULATION_COUNT = 200
+
+Interval = tuple[float, float]
+
+
+@dataclass(frozen=True)
+class Evaluation:
+    """Each table has session_date and net_r, in date order."""
+
+    # Every breakout, selected or not. Also has confidence and base_rate.
+    candidates: pd.DataFrame
+    proposals: pd.DataFrame
+    random_entries: pd.DataFrame
+
+
+@dataclass(frozen=True)
+class Metrics:
+    proposal_count: int
+    win_rate: float
+    mean_net_r: float
+    random_entry_mean_net_r: float
+    excess_r: float
+    # None with less than two months of proposals.
+    excess_r_confidence_interval: Interval | None
+    candidate_count: int
+    calibration_error: float
+    # The range that a perfectly calibrated model shows on as many independent candidates.
+    perfect_calibration_error_interval: Interval
+    brier_score: float
+    base_rate_brier_score: float
+    # None when all candidates had the same outcome.
+    auc: float | None
+
+
+def compute_metrics(evaluation: Evaluation) -> Metrics:
+    candidates, proposals = evaluation.candidates, evaluation.proposals
+    if len(candidates) < CALIBRATION_BIN_COUNT or proposals.empty:
+        raise HistoryError(
+            f"Too few results to evaluate: candidate_count={len(candidates)}, "
+            f"proposal_count={len(proposals)}. A symbol needs 40 sessions of history before a "
+            "candidate, and 5 sessions for its outcome."
+        )
+    confidences = candidates["confidence"].to_numpy()
+    wins = (candidates["net_r"] > 0).to_numpy()
+    mean_net_r = proposals["net_r"].mean()
+    random_mean_net_r = evaluation.random_entries["net_r"].mean()
+    return Metrics(
+        proposal_count=len(proposals),
+        win_rate=_round_figure((proposals["net_r"] > 0).mean()),
+        mean_net_r=_round_figure(mean_net_r),
+        random_entry_mean_net_r=_round_figure(random_mean_net_r),
+        excess_r=_round_figure(mean_net_r - random_mean_net_r),
+        excess_r_confidence_interval=bootstrap_excess_r(proposals, evaluation.random_entries),
+        candidate_count=len(candidates),
+        calibration_error=_round_figure(compute_calibration_error(confidences, wins)),
+        perfect_calibration_error_interval=_simulate_perfect_calibration(confidences),
+        brier_score=_round_figure(brier_score_loss(wins, confidences)),
+        base_rate_brier_score=_round_figure(brier_score_loss(wins, candidates["base_rate"])),
+        auc=_round_figure(roc_auc_score(wins, confidences)) if 0 < wins.mean() < 1 else None,
+    )
+
+
+def compute_calibration_bins(
+    confidences: FloatArray, wins: BoolArray
+) -> tuple[FloatArray, FloatArray]:
+    """The mean confidence and the win rate of each equal-count bin."""
+    bins = np.array_split(np.argsort(confidences, kind="stable"), CALIBRATION_BIN_COUNT)
+    return (
+        np.array([confidences[indexes].mean() for indexes in bins]),
+        np.array([wins[indexes].mean() for indexes in bins]),
+    )
+
+
+def compute_calibration_error(confidences: FloatArray, wins: BoolArray) -> float:
+    mean_confidences, win_rates = compute_calibration_bins(confidences, wins)
+    return float(np.abs(mean_confidences - win_rates).mean())
+
+
+def bootstrap_excess_r(proposals: pd.DataFrame, random_entries: pd.DataFrame) -> Interval | None:
+    """The 95% interval of excess R. It resamples whole months, because trades overlap in time."""
+    proposal_totals = _sum_by_month(proposals)
+    if len(proposal_totals) < 2:
+        return None
+    totals = pd.concat([proposal_totals, _sum_by_month(random_entries)], axis=1).fillna(0)
+    months = np.random.default_rng(0).integers(len(totals), size=(RESAMPLE_COUNT, len(totals)))
+    samples = totals.to_numpy()[months].sum(axis=1)
+    has_trades = (samples[:, [1, 3]] > 0).all(axis=1)
+    proposal_r, proposal_count, random_r, random_count = samples[has_trades].T
+    return _compute_central_interval(proposal_r / proposal_count - random_r / random_count)
+
+
+def _sum_by_month(trades: pd.DataFrame) -> pd.DataFrame:
+    return trades.groupby(trades["session_date"].dt.to_period("M"))["net_r"].agg(["sum", "count"])
+
+
+def _simulate_perfect_calibration(confidences: FloatArray) -> Interval:
+    draws = np.random.default_rng(0).random((SIMULATION_COUNT, len(confidences)))
+    errors = [compute_calibration_error(confidences, draw < confidences) for draw in draws]
+    return _compute_central_interval(np.array(errors))
+
+
+def _compute_central_interval(samples: FloatArray) -> Interval:
+    low, high = np.quantile(samples, [0.025, 0.975])
+    return _round_figure(low), _round_figure(high)
+
+
+def _round_figure(value: float) -> float:
+    return round(float(value), 5)
