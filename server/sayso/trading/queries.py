@@ -1,0 +1,63 @@
+import uuid
+
+from sqlalchemy import func, select, union
+from sqlalchemy.orm import Session
+
+from sayso.broker.models import BrokerConnection, ConnectionStatus
+from sayso.trading.enums import OPEN_ORDER_STATUSES, OrderRole, PositionState, ProtectionState
+from sayso.trading.errors import PositionNotFoundError
+from sayso.trading.models import Order, Position
+
+IS_OPEN_POSITION = Position.state == PositionState.OPEN
+
+
+def get_user_position(session: Session, user_id: uuid.UUID, position_id: uuid.UUID) -> Position:
+    """Read the position's current row, even if `session` has loaded it before."""
+    position = session.get(Position, position_id, populate_existing=True)
+    if position is None or position.user_id != user_id:
+        raise PositionNotFoundError
+    return position
+
+
+def find_entry_order(session: Session, signal_id: uuid.UUID) -> Order | None:
+    return session.scalar(
+        select(Order).where(Order.signal_id == signal_id, Order.role == OrderRole.ENTRY)
+    )
+
+
+def find_position_id(session: Session, signal_id: uuid.UUID) -> uuid.UUID | None:
+    return session.scalar(select(Position.id).where(Position.signal_id == signal_id))
+
+
+def list_held_symbols(session: Session) -> list[str]:
+    return list(session.scalars(select(Position.symbol).where(IS_OPEN_POSITION).distinct()))
+
+
+def list_unconfirmed_symbols(session: Session, connection_id: uuid.UUID) -> list[str]:
+    """Return the symbols with a buy in flight, or with shares and no confirmed stop."""
+    held_symbols = select(Position.symbol).where(
+        Position.connection_id == connection_id,
+        IS_OPEN_POSITION,
+        Position.protection_state != ProtectionState.PROTECTED,
+    )
+    ordered_symbols = select(Order.symbol).where(
+        Order.connection_id == connection_id,
+        Order.is_tracked,
+        Order.role == OrderRole.ENTRY,
+        Order.status.in_(OPEN_ORDER_STATUSES),
+    )
+    return sorted(session.scalars(union(held_symbols, ordered_symbols)))
+
+
+def count_unprotected_positions(session: Session) -> int:
+    """Count the positions without a stop in the accounts that are still linked."""
+    statement = (
+        select(func.count())
+        .join_from(Position, BrokerConnection)
+        .where(
+            IS_OPEN_POSITION,
+            Position.protection_state == ProtectionState.UNPROTECTED,
+            BrokerConnection.status != ConnectionStatus.REVOKED,
+        )
+    )
+    return session.execute(statement).scalar_one()
