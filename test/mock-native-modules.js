@@ -10,6 +10,14 @@ jest.mock(
 // Without the Nitro runtime, MMKV uses its own in-memory implementation.
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-network', () => ({
-  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
-  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
 }));
+jest.mock('socket.io-client', () => require('./fake-socket'));
+
+// Node's own AbortSignal.timeout ignores fake timers. On a phone, Expo builds it on setTimeout too.
+AbortSignal.timeout = (timeoutMs) => {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), timeoutMs);
+  return controller.signal;
+};

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TradingMode } from '@/api/types';
+
 export type TabParamList = {
   Today: undefined;
   Positions: undefined;
@@ -16,8 +18,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SignalDetail: { signalId: string };
   PositionDetail: { positionId: string };
-  EventDetail: { eventId: string };
-  ConnectBrokerage: { mode?: 'paper' | 'live' } | undefined;
+  EventDetail: { eventId: number };
+  /** code, state and error come from the link that ends the brokerage authorisation. */
+  ConnectBrokerage:
+    { mode?: TradingMode; code?: string; state?: string; error?: string } | undefined;
   Settings: undefined;
   Limits: undefined;
   Plans: undefined;

@@ -1,0 +1,60 @@
+import createClient, { type Client, type Middleware } from 'openapi-fetch';
+
+import { errorText } from '@/i18n/errors';
+import { useConnectivityStore } from '@/stores/connectivity-store';
+import { syncServerClock } from '@/stores/server-clock-store';
+import { useSessionStore } from '@/stores/session-store';
+
+import { ApiError } from './errors';
+import type { paths } from './schema.generated';
+import type { Schemas } from './types';
+
+export type ApiClient = Client<paths>;
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** Returns a fetch that aborts after timeoutMs. A slow request passes one as its fetch option. */
+export function createTimeoutFetch(timeoutMs: number) {
+  return async (request: Request): Promise<Response> => {
+    const signal = AbortSignal.timeout(timeoutMs);
+    const response = await fetch(request, { signal }).catch(() => null);
+    // A response without this header came from a proxy in front of an unavailable API.
+    const serverTimestamp = response?.headers.get('X-Server-Time');
+    useConnectivityStore.setState({ isServerReachable: Boolean(serverTimestamp) });
+    if (!response || !serverTimestamp) {
+      const code = signal.aborted ? 'timeout' : 'unreachable';
+      throw new ApiError({ code, message: errorText[code] }, null);
+    }
+    syncServerClock(serverTimestamp);
+    return response;
+  };
+}
+
+const sessionMiddleware: Middleware = {
+  onRequest({ request }) {
+    const { token } = useSessionStore.getState();
+    if (token) request.headers.set('Authorization', `Bearer ${token}`);
+  },
+
+  onResponse({ request, response }) {
+    const { token, expireSession } = useSessionStore.getState();
+    // A late 401 for a previous session's token must not end the current session.
+    const hasCurrentToken = request.headers.get('Authorization') === `Bearer ${token}`;
+    if (response.status === 401 && hasCurrentToken) expireSession();
+  },
+};
+
+export function createApiClient(baseUrl: string): ApiClient {
+  const client = createClient<paths>({ baseUrl, fetch: createTimeoutFetch(DEFAULT_TIMEOUT_MS) });
+  client.use(sessionMiddleware);
+  return client;
+}
+
+type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
+
+/** Returns the body of a successful response, and throws ApiError for any other. */
+export async function unwrapResponse<Data>(result: Promise<ApiResult<Data>>): Promise<Data> {
+  const { data, error, response } = await result;
+  if (!response.ok) throw new ApiError(error as Schemas['ErrorResponse'], response.status);
+  return data as Data;
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { Button, Card, IconCircle, ModeBadge, Screen, Text } from '@/components';
+import { brokerText } from '@/i18n/broker';
+import { commonText } from '@/i18n/common';
+import { formatMoney } from '@/lib/format-number';
+import { spacing } from '@/theme';
+
+type Props = { connection: Schemas['ConnectionSummary']; onContinue: () => void };
+
+export function ConnectionSummary({ connection, onContinue }: Props) {
+  return (
+    <Screen
+      contentStyle={styles.content}
+      footer={<Button label={commonText.continue} onPress={onContinue} />}
+    >
+      <View style={styles.result}>
+        <IconCircle icon="check" tone="gain" size="xl" />
+        <Text variant="headline" role="heading" align="center">
+          {brokerText.connectedTitle}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {brokerText.connectedMessage[connection.mode]}
+        </Text>
+      </View>
+      <Card style={styles.account}>
+        <View style={styles.accountHeader}>
+          <Text variant="label" color="textSecondary">
+            {brokerText.equity}
+          </Text>
+          <ModeBadge mode={connection.mode} />
+        </View>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(connection.equity)}
+        </Text>
+        <Text color="textSecondary">
+          {brokerText.buyingPower(formatMoney(connection.buyingPower))}
+        </Text>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: spacing.xl },
+  result: { alignItems: 'center', gap: spacing.md },
+  account: { gap: spacing.xs },
+  accountHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

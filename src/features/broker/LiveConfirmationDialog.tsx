@@ -1,0 +1,14 @@
+import { ConfirmDialog } from '@/components';
+import { brokerText } from '@/i18n/broker';
+
+type Props = {
+  visible: boolean;
+  loading?: boolean;
+  errorMessage?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export function LiveConfirmationDialog(props: Props) {
+  return <ConfirmDialog {...brokerText.liveConfirmation} {...props} />;
+}

@@ -1,0 +1,6 @@
+export const tabText = {
+  today: 'Today',
+  positions: 'Positions',
+  signals: 'Signals',
+  trades: 'Trades',
+};

@@ -1,0 +1,49 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+
+import { Icon, type IconName, TabBar } from '@/components';
+import { tabText } from '@/i18n/navigation';
+
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const UnregisteredTab = () => null;
+
+function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size="lg" color={focused ? 'accent' : 'textSecondary'} />
+    ),
+  };
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen
+        name="Today"
+        component={UnregisteredTab}
+        options={createTabOptions(tabText.today, 'sun')}
+      />
+      <Tab.Screen
+        name="Positions"
+        component={UnregisteredTab}
+        options={createTabOptions(tabText.positions, 'pie-chart')}
+      />
+      <Tab.Screen
+        name="Signals"
+        component={UnregisteredTab}
+        options={createTabOptions(tabText.signals, 'zap')}
+      />
+      <Tab.Screen
+        name="Trades"
+        component={UnregisteredTab}
+        options={createTabOptions(tabText.trades, 'list')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query, QueryClient } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+
+import { deviceStorage } from '@/stores/device-storage';
+import { useSessionStore } from '@/stores/session-store';
+
+import { CACHE_MAX_AGE_MS } from './query-client';
+
+const persister = createAsyncStoragePersister({ storage: deviceStorage, key: 'query-cache' });
+
+// The default drops a query whose last refetch failed, which is when its data is most needed.
+function hasRecentData({ state }: Query): boolean {
+  return state.data !== undefined && Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS;
+}
+
+export const persistOptions = {
+  persister,
+  maxAge: CACHE_MAX_AGE_MS,
+  // Response shapes can differ between releases.
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: { shouldDehydrateQuery: hasRecentData, shouldDehydrateMutation: () => false },
+};
+
+export function clearQueryCache(queryClient: QueryClient): void {
+  queryClient.clear();
+  void persister.removeClient();
+}
+
+/** Keeps one user's data from reaching the next. Returns the unsubscribe function. */
+export function clearCacheOnSessionChange(queryClient: QueryClient): () => void {
+  return useSessionStore.subscribe((session, previousSession) => {
+    if (previousSession.status === 'restoring' && session.token) return;
+    if (!session.token || !previousSession.token) clearQueryCache(queryClient);
+  });
+}
