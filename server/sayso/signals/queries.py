@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sayso.signals.errors import SignalNotFoundError
-from sayso.signals.models import SIGNAL_LIFETIME, Candidate, Signal, SignalState
+from sayso.signals.models import Candidate, Signal, SignalState
 
 
 def get_user_signal(session: Session, user_id: uuid.UUID, signal_id: uuid.UUID) -> Signal:
@@ -16,22 +16,15 @@ def get_user_signal(session: Session, user_id: uuid.UUID, signal_id: uuid.UUID) 
     return signal
 
 
-def find_unexpired_successor(session: Session, signal: Signal, now: datetime) -> Signal | None:
-    """Return the user's pending or decided signal for the same symbol and day as `signal`."""
-    same_day_signals = session.scalars(
-        select(Signal)
-        .where(
-            Signal.user_id == signal.user_id,
-            Signal.trading_date == signal.trading_date,
-            Signal.symbol == signal.symbol,
-            Signal.created_at >= signal.created_at,
-            Signal.id != signal.id,
+def list_signals_of_day(session: Session, user_id: uuid.UUID, trading_date: date) -> list[Signal]:
+    """Return the user's signals oldest first, and those of one scan best first."""
+    return list(
+        session.scalars(
+            select(Signal)
+            .join(Candidate)
+            .where(Signal.user_id == user_id, Signal.trading_date == trading_date)
+            .order_by(Signal.created_at, Candidate.confidence.desc(), Signal.symbol)
         )
-        .order_by(Signal.created_at.desc())
-    )
-    return next(
-        (other for other in same_day_signals if other.get_state_at(now) is not SignalState.EXPIRED),
-        None,
     )
 
 
@@ -42,23 +35,18 @@ def list_pending_symbols(session: Session, now: datetime) -> list[str]:
     return list(session.scalars(statement.distinct()))
 
 
-def list_scanned_candidates(session: Session, trading_date: date) -> list[Candidate]:
-    """Return the candidates that the scan selected on `trading_date`, best first."""
-    return list(
-        session.scalars(
-            select(Candidate)
-            .where(Candidate.trading_date == trading_date, ~Candidate.is_recheck)
-            .order_by(Candidate.confidence.desc(), Candidate.symbol)
-        )
+def list_selected_symbols(session: Session, trading_date: date) -> set[str]:
+    """Return the symbols that the scan has selected on `trading_date`."""
+    statement = select(Candidate.symbol).where(
+        Candidate.trading_date == trading_date, ~Candidate.is_recheck
     )
+    return set(session.scalars(statement))
 
 
-def list_recent_candidates(session: Session, now: datetime) -> list[Candidate]:
-    """Return the scan's candidates that are new enough to be proposed, best first."""
-    return list(
-        session.scalars(
-            select(Candidate)
-            .where(Candidate.created_at > now - SIGNAL_LIFETIME, ~Candidate.is_recheck)
-            .order_by(Candidate.confidence.desc(), Candidate.symbol)
-        )
+def find_latest_candidate(session: Session, trading_date: date) -> Candidate | None:
+    return session.scalar(
+        select(Candidate)
+        .where(Candidate.trading_date == trading_date, ~Candidate.is_recheck)
+        .order_by(Candidate.triggered_at.desc(), Candidate.confidence.desc())
+        .limit(1)
     )

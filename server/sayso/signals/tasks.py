@@ -3,6 +3,7 @@ from datetime import timedelta
 from sayso.core.runtime import Runtime
 from sayso.core.task_definition import TaskDefinition
 from sayso.core.task_queue import TaskCall, enqueue_after_commit
+from sayso.signals.outcomes import follow_outcomes
 from sayso.signals.withdrawal import expire_overdue_signals
 
 EXPIRY_TASK_NAME = "live.expire_signals"
@@ -17,4 +18,7 @@ def expire_signals(runtime: Runtime) -> None:
             enqueue_after_commit(session, TaskCall(EXPIRY_TASK_NAME))
 
 
-TASKS = [TaskDefinition(EXPIRY_TASK_NAME, expire_signals, timedelta(seconds=5))]
+TASKS = [
+    TaskDefinition(EXPIRY_TASK_NAME, expire_signals, timedelta(seconds=5)),
+    TaskDefinition("signals.follow_outcomes", follow_outcomes, timedelta(minutes=15)),
+]

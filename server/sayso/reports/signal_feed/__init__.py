@@ -1,0 +1,1 @@
+"""What the Signals screens read: proposals with their figures, or the reason for having none."""

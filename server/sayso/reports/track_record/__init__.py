@@ -1,0 +1,1 @@
+"""The user's realised results, kept apart from the hypothetical results of proposals."""
