@@ -99,9 +99,9 @@ def record_broker_error(
     """Record what `error` says about the connection, which may be nothing."""
     if isinstance(error, BrokerUnauthorizedError):
         mark_connection_error(session, connection, now)
-    elif isinstance(error, BrokerUnavailableError) and not isinstance(
-        error, BrokerRateLimitedError
-    ):
+    elif isinstance(error, BrokerRateLimitedError):
+        return
+    elif isinstance(error, BrokerUnavailableError):
         connection.next_refresh_at = now + UNREACHABLE_REFRESH_INTERVAL
         if connection.is_reachable:
             connection.is_reachable = False

@@ -17,6 +17,7 @@ class RefusalReason(StrEnum):
     ORDER_ALREADY_TERMINAL = "order_already_terminal"
     ORDER_CHANGE_PENDING = "order_change_pending"
     ORDER_UNCHANGED = "order_unchanged"
+    REPLACE_UNSUPPORTED = "replace_unsupported"
     OTHER = "other"
 
 

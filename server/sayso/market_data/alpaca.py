@@ -34,6 +34,8 @@ CORPORATE_ACTION_PAGE_SIZE = 1_000
 # Keeps the query string below common URL length limits.
 SYMBOL_BATCH_SIZE = 500
 
+INVALID_BODY_ERRORS = (ArithmeticError, AttributeError, KeyError, TypeError, ValueError)
+
 
 def is_retryable_failure(error: BaseException) -> bool:
     if isinstance(error, httpx.HTTPStatusError):
@@ -122,7 +124,7 @@ class AlpacaMarketData:
             try:
                 body = self._fetch_json(url, params)
                 page = parse_page(body)
-            except (httpx.HTTPError, ArithmeticError, KeyError, TypeError, ValueError) as error:
+            except (httpx.HTTPError, *INVALID_BODY_ERRORS) as error:
                 logger.warning("market_data_request_failed", url=url, error=repr(error))
                 raise MarketDataError from error
             yield page

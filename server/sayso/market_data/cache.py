@@ -9,9 +9,6 @@ from sayso.core.runtime import Runtime
 
 Value = TypeVar("Value")
 
-# Redis expiry only frees memory. Freshness is measured on the runtime's clock.
-ENTRY_RETENTION = timedelta(days=7)
-
 
 @dataclass(frozen=True)
 class ReadThroughCache(Generic[Value]):
@@ -21,6 +18,8 @@ class ReadThroughCache(Generic[Value]):
     entry_adapter: TypeAdapter[tuple[datetime, Value]]
     max_age: timedelta
     source_error: type[Exception]
+    # When Redis deletes an entry. `max_age` is measured on the runtime's clock instead.
+    retention: timedelta = timedelta(days=7)
 
     def load_values(
         self,
@@ -57,5 +56,5 @@ class ReadThroughCache(Generic[Value]):
         with runtime.redis.pipeline(transaction=False) as pipeline:
             for key, value in values.items():
                 entry = self.entry_adapter.dump_json((now, value))
-                pipeline.set(f"{self.name}:{key}", entry, ex=ENTRY_RETENTION)
+                pipeline.set(f"{self.name}:{key}", entry, ex=self.retention)
             pipeline.execute()

@@ -42,6 +42,8 @@ REFUSAL_REASONS_BY_MESSAGE_PART = {
     "cannot replace order in": RefusalReason.ORDER_CHANGE_PENDING,
     "order chain not fully replaced": RefusalReason.ORDER_CHANGE_PENDING,
     "order parameters are not changed": RefusalReason.ORDER_UNCHANGED,
+    "not supported": RefusalReason.REPLACE_UNSUPPORTED,
+    "advanced orders": RefusalReason.REPLACE_UNSUPPORTED,
 }
 
 

@@ -5,6 +5,8 @@ from cryptography.fernet import Fernet, MultiFernet
 from pydantic import SecretStr, model_validator
 from pydantic_settings import BaseSettings
 
+APP_RETURN_URL = "sayso://broker-return"
+
 
 class AlpacaTradingSettings(BaseSettings):
     alpaca_client_id: str
@@ -16,7 +18,7 @@ class AlpacaTradingSettings(BaseSettings):
     # Comma-separated Fernet keys. The first encrypts; all of them decrypt.
     token_encryption_keys: SecretStr
     # The OAuth callback forwards its code only to a URL that matches this pattern in full.
-    broker_return_url_pattern: re.Pattern[str] = re.compile("sayso://broker-return")
+    broker_return_url_pattern: re.Pattern[str] = re.compile(APP_RETURN_URL)
     # Shown before connecting. Alpaca's app review can prescribe its wording.
     broker_connect_notice: str = (
         "Sayso will be able to see your Alpaca account and place orders in it at your direction. "

@@ -86,6 +86,9 @@ def format_order(book: AccountBook, order: Order, *, is_nested: bool = False) ->
     }
     for status, field_name in END_TIME_FIELDS_BY_STATUS.items():
         body[field_name] = format_time(order.ended_at) if order.status == status else None
+    if leg:
+        # Alpaca documents this field only on an order that is read directly.
+        del body["legs"][0]["expires_at"]
     if order.order_class:
         body["group_id"] = order.parent_id or order.id
         body["group_role"] = "stop_loss" if order.parent_id else "entry"

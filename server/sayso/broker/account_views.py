@@ -1,0 +1,67 @@
+"""What the app shows of a user's brokerage accounts."""
+
+from datetime import datetime, timedelta
+
+from pydantic import TypeAdapter
+from sqlalchemy.orm import Session
+
+from sayso.broker.account_refresh import REFRESH_TIMEOUT_SECONDS
+from sayso.broker.connections import create_trading_client, list_connections
+from sayso.broker.errors import BrokerError
+from sayso.broker.models import BrokerConnection
+from sayso.broker.schemas import BrokerageAccount, BrokerageConnections, EquityHistory
+from sayso.broker.types import EquityPoint
+from sayso.core.money import round_to_cents
+from sayso.core.runtime import Runtime
+from sayso.core.settings import Settings
+from sayso.market_data.cache import ReadThroughCache
+from sayso.users.models import User
+
+BROKERAGE_NAME = "Alpaca"
+
+EQUITY_HISTORY_CACHE = ReadThroughCache(
+    name="equity-history",
+    entry_adapter=TypeAdapter(tuple[datetime, list[EquityPoint]]),
+    max_age=timedelta(minutes=1),
+    source_error=BrokerError,
+    # Short, because these figures are personal and account deletion does not reach Redis.
+    retention=timedelta(hours=1),
+)
+
+
+def build_account_view(connection: BrokerConnection) -> BrokerageAccount:
+    last_equity = connection.last_equity
+    today_pl = connection.equity - last_equity
+    return BrokerageAccount(
+        connection_id=connection.id,
+        mode=connection.mode,
+        status=connection.status,
+        account_number_suffix=connection.account_number_suffix,
+        connected_at=connection.connected_at,
+        equity=round_to_cents(connection.equity),
+        buying_power=round_to_cents(connection.buying_power),
+        today_pl=round_to_cents(today_pl),
+        today_pl_percent=round(float(100 * today_pl / last_equity), 2) if last_equity > 0 else 0,
+        synced_at=connection.account_synced_at,
+        is_reachable=connection.is_reachable,
+    )
+
+
+def build_connections_view(
+    session: Session, settings: Settings, user: User
+) -> BrokerageConnections:
+    return BrokerageConnections(
+        active_mode=user.active_mode,
+        connections=[build_account_view(row) for row in list_connections(session, user.id)],
+        brokerage_name=BROKERAGE_NAME,
+        notice=settings.broker_connect_notice,
+    )
+
+
+def load_equity_history(runtime: Runtime, connection: BrokerConnection) -> EquityHistory:
+    client = create_trading_client(runtime, connection, REFRESH_TIMEOUT_SECONDS)
+    key = str(connection.id)
+    histories = EQUITY_HISTORY_CACHE.load_values(
+        runtime, [key], lambda _: {key: client.get_equity_history()}
+    )
+    return EquityHistory.model_validate({"points": histories.get(key, [])})

@@ -1,0 +1,1 @@
+"""Connecting a brokerage, switching between paper and live, and disconnecting."""
