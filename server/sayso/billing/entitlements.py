@@ -4,12 +4,12 @@ import uuid
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import Uuid, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sayso.billing.models import Entitlement
 from sayso.billing.plans import PLAN_CAPABILITIES, Plan, PlanCapabilities, select_highest_plan
+from sayso.core.database import match_any_id
 
 
 def get_plans(
@@ -18,7 +18,7 @@ def get_plans(
     """Return the plan of every id in `user_ids`, with one query."""
     rows = session.execute(
         select(Entitlement.user_id, Entitlement.plan).where(
-            Entitlement.user_id == any_(literal(list(user_ids), ARRAY(Uuid()))),
+            match_any_id(Entitlement.user_id, user_ids),
             Entitlement.access_ends_at > now,
         )
     )

@@ -30,5 +30,5 @@ def find_live_trading_block(
 
 def require_live_trading(session: Session, settings: Settings, user: User, now: datetime) -> None:
     plan = get_plan(session, user.id, now)
-    if error := find_live_trading_block(settings, plan, user.email_verified_at is not None):
+    if error := find_live_trading_block(settings, plan, user.is_email_verified):
         raise error

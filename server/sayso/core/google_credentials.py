@@ -42,4 +42,5 @@ def sign_assertion(service_account: GoogleServiceAccount, scope: str) -> str:
         "iat": issued_at,
         "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
     }
-    return jwt.encode(claims, service_account.private_key.get_secret_value(), "RS256")
+    signing_key = jwt.Key.load(service_account.private_key.get_secret_value(), "RS256")
+    return jwt.encode(claims, signing_key, "RS256")

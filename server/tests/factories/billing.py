@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 from sqlalchemy import delete
 
 from sayso.billing.models import Entitlement, Store, SubscriptionStatus
+from sayso.billing.plan_changes import detect_plan_change
 from sayso.billing.plans import PRODUCT_ID_BY_PLAN, Plan
 
 DISTANT_EXPIRY = datetime(2099, 1, 1, 12, tzinfo=UTC)
@@ -29,3 +30,15 @@ def grant_plan(session, user, plan, expires_at=DISTANT_EXPIRY):
             )
         )
     session.commit()
+
+
+def change_plan(session, user, plan, now):
+    """Grant `plan` and start the plan change workflow, as a change in a store does."""
+    grant_plan(session, user, plan)
+    detect_plan_change(session, user.id, now)
+    session.commit()
+
+
+def buy_plan(fake_stores, store, user, plan):
+    """Buy `plan` in `store` while `user` is signed in. The server is not told."""
+    return fake_stores.purchase_product(store, user.email, PRODUCT_ID_BY_PLAN[plan], str(user.id))

@@ -1,0 +1,1 @@
+"""Adapters for the App Store and Google Play."""

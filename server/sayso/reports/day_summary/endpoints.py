@@ -1,0 +1,12 @@
+from fastapi import APIRouter
+
+from sayso.core.dependencies import CurrentTime, DatabaseSession
+from sayso.reports.day_summary.summary import DaySummary, build_day_summary
+from sayso.users.dependencies import CurrentUser
+
+router = APIRouter(tags=["seasons"])
+
+
+@router.get("/day-summary")
+def get_day_summary(user: CurrentUser, session: DatabaseSession, now: CurrentTime) -> DaySummary:
+    return build_day_summary(session, user, now)

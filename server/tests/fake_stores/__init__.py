@@ -1,0 +1,1 @@
+"""A fake App Store and a fake Google Play, for tests and development."""
