@@ -5,7 +5,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import JSON, BigInteger, Identity
+from sqlalchemy import JSON, BigInteger, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sayso.core.database import Base, UserForeignKey
@@ -63,7 +63,10 @@ class OutboxSocketEvent(OutboxRow):
 
 class OutboxPush(RetriedOutboxRow):
     __tablename__ = "outbox_pushes"
+    __table_args__ = (Index(None, "priority", "id"),)
 
+    # A lower number is sent first.
+    priority: Mapped[int]
     category: Mapped[PushCategory]
     type: Mapped[PushType]
     ref_id: Mapped[uuid.UUID]

@@ -23,6 +23,8 @@ PUSH_DELIVERY_TASK_NAME = "notifications.deliver_pushes"
 MAIL_DELIVERY_TASK_NAME = "notifications.deliver_mails"
 
 DEFAULT_MESSAGE_LIFETIME = timedelta(days=1)
+# An alert about a user's money overtakes the backlog of a fan-out.
+PRIORITY_BY_CATEGORY = {PushCategory.PROTECTION: 0, PushCategory.TRADE: 1, PushCategory.PROPOSAL: 2}
 
 
 @dataclass
@@ -71,7 +73,12 @@ def add_pushes(session: Session, messages: Sequence[PushMessage], now: datetime)
         return
     default_expires_at = now + DEFAULT_MESSAGE_LIFETIME
     rows = [
-        {**vars(message), "expires_at": message.expires_at or default_expires_at, "created_at": now}
+        {
+            **vars(message),
+            "expires_at": message.expires_at or default_expires_at,
+            "priority": PRIORITY_BY_CATEGORY[message.category],
+            "created_at": now,
+        }
         for message in messages
     ]
     insert_rows(session, OutboxPush, rows)

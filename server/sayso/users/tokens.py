@@ -12,9 +12,13 @@ TOKEN_ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=180)
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_session_token(settings: Settings, auth_session_id: uuid.UUID) -> str:
     claims = {"sub": str(auth_session_id), "exp": datetime.now(UTC) + TOKEN_LIFETIME}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
 
 
 def decode_session_token(settings: Settings, token: str) -> uuid.UUID:
@@ -22,7 +26,7 @@ def decode_session_token(settings: Settings, token: str) -> uuid.UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sub", "exp"]},
         )

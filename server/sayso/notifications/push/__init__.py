@@ -1,0 +1,1 @@
+"""Sends pushes straight to APNs and FCM."""

@@ -1,0 +1,1 @@
+"""The public pages that the app stores require."""

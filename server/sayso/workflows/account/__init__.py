@@ -1,0 +1,1 @@
+"""The life cycle of an account: sign-in, profile, recovery and deletion."""

@@ -1,0 +1,1 @@
+"""A user's report about a log event, mailed to the operator."""

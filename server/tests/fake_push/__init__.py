@@ -1,0 +1,1 @@
+"""APNs and FCM, for tests and development."""
