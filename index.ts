@@ -5,6 +5,7 @@ import { APP_LINK_PREFIX } from '@/navigation/linking';
 import { registerApp } from '@/register-app';
 import { systemBrowser } from '@/services/browser';
 import { deviceFiles } from '@/services/files';
+import { devicePush } from '@/services/push';
 import { secureTokenStorage } from '@/services/token-storage';
 
 const apiBaseUrl = Constants.expoConfig?.extra?.apiBaseUrl as string | undefined;
@@ -16,5 +17,6 @@ registerApp({
   linkPrefix: APP_LINK_PREFIX,
   browser: systemBrowser,
   files: deviceFiles,
+  push: devicePush,
   tokenStorage: secureTokenStorage,
 });

@@ -11,6 +11,7 @@ import { secureTokenStorage } from '@/services/token-storage';
 import { webBrowser } from './browser.fake';
 import { DevOverlay } from './DevOverlay';
 import { webFiles } from './files.fake';
+import { fakePush } from './push.fake';
 import { apiBaseUrl } from './server-urls';
 import { webTokenStorage } from './token-storage.fake';
 
@@ -30,6 +31,6 @@ const platformServices =
       };
 
 registerApp(
-  { api: createApiClient(apiBaseUrl), apiBaseUrl, ...platformServices },
+  { api: createApiClient(apiBaseUrl), apiBaseUrl, push: fakePush, ...platformServices },
   createElement(DevOverlay),
 );

@@ -8,7 +8,9 @@ function getServerHost(): string {
 }
 
 /** End-to-end tests set these to point one running bundler at their own server. */
-export function readBrowserSetting(name: 'apiPort' | 'controlPort' | 'hidePanel'): string | null {
+export function readBrowserSetting(
+  name: 'apiPort' | 'controlPort' | 'hidePanel' | 'hidePushes',
+): string | null {
   return Platform.OS === 'web' ? localStorage.getItem(`dev.${name}`) : null;
 }
 

@@ -3,6 +3,7 @@ import { APP_LINK_PREFIX } from '@/navigation/linking';
 import type { Services } from '@/services/services-context';
 
 import { API_BASE_URL } from './fake-api';
+import { createIdlePush } from './fake-push';
 
 export function createFakeTokenStorage(initialToken: string | null) {
   let storedToken = initialToken;
@@ -24,6 +25,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
       sharePng: jest.fn(async () => {}),
       readFile: jest.fn(async () => new Blob(['image'], { type: 'image/png' })),
     },
+    push: createIdlePush(),
     tokenStorage: createFakeTokenStorage(null),
     ...overrides,
   };

@@ -8,6 +8,7 @@ import { radii, sizes, spacing, useTheme } from '@/theme';
 import { ControlsSection } from './ControlsSection';
 import { LoginsSection } from './LoginsSection';
 import { MailSection } from './MailSection';
+import { PushSection } from './PushSection';
 import type { DevState } from './use-dev-state';
 
 const SECTIONS = [
@@ -41,6 +42,7 @@ export function DevPanel({ devState }: Props) {
         </Text>
         <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
         {section === 'controls' && <ControlsSection devState={devState} onComplete={closePanel} />}
+        {section === 'controls' && <PushSection />}
         {section === 'logins' && (
           <LoginsSection logins={devState.testLogins} onComplete={closePanel} />
         )}

@@ -13,10 +13,13 @@ type Fixtures = {
   user: User;
   captureScreen: (name: string) => Promise<void>;
   showsDevPanel: boolean;
+  /** Whether the server's pushes appear as a banner, which covers the header. */
+  showsPushes: boolean;
 };
 
 export const test = baseTest.extend<Fixtures>({
   showsDevPanel: [false, { option: true }],
+  showsPushes: [false, { option: true }],
 
   control: [
     async ({ request }, provide) => {
@@ -27,13 +30,18 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  page: async ({ page, showsDevPanel }, provide) => {
+  page: async ({ page, showsDevPanel, showsPushes }, provide) => {
     await page.addInitScript(
       (settings) =>
         Object.entries(settings).forEach(([name, value]) =>
           localStorage.setItem(`dev.${name}`, value),
         ),
-      { apiPort, controlPort, hidePanel: showsDevPanel ? '' : 'true' },
+      {
+        apiPort,
+        controlPort,
+        hidePanel: showsDevPanel ? '' : 'true',
+        hidePushes: showsPushes ? '' : 'true',
+      },
     );
     // Without this, saving a source file would hot-reload the app in the middle of a test.
     await page.routeWebSocket(/\/(hot|message)\b/, () => {});

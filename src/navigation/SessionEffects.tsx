@@ -1,3 +1,5 @@
+import { usePushEvents } from '@/features/notifications/use-push-events';
+import { usePushRegistration } from '@/features/notifications/use-push-registration';
 import { useLiveUpdates } from '@/query/use-live-updates';
 import { useOutageRecovery } from '@/query/use-outage-recovery';
 
@@ -5,5 +7,7 @@ import { useOutageRecovery } from '@/query/use-outage-recovery';
 export function SessionEffects() {
   useLiveUpdates();
   useOutageRecovery();
+  usePushRegistration();
+  usePushEvents();
   return null;
 }

@@ -4,6 +4,7 @@ import type { ApiClient } from '@/api/client';
 
 import type { Browser } from './browser';
 import type { Files } from './files';
+import type { Push } from './push';
 import type { TokenStorage } from './token-storage';
 
 /** Everything that the entry point decides: the server to call and the device integrations. */
@@ -14,6 +15,7 @@ export type Services = {
   linkPrefix: string;
   browser: Browser;
   files: Files;
+  push: Push;
   tokenStorage: TokenStorage;
 };
 
