@@ -23,6 +23,8 @@ type Props = {
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
+  /** Ignores presses with no change in appearance, for a period too brief to show. */
+  locked?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -48,6 +50,7 @@ export function Button({
   compact = false,
   disabled = false,
   loading = false,
+  locked = false,
   accessibilityLabel = label,
   style,
   testID,
@@ -59,7 +62,7 @@ export function Button({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || locked}
       onPress={() => onPress()}
       testID={testID}
       style={({ pressed }) => [

@@ -11,6 +11,7 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void;
   /** The group's accessible name. */
   label?: string;
+  disabled?: boolean;
 };
 
 export function SegmentedControl<Value extends string>({
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   label,
+  disabled = false,
 }: Props<Value>) {
   const { colors, isDark } = useTheme();
   const selectedColor = isDark ? colors.border : colors.panel;
@@ -32,7 +34,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.input }]}
+      style={[styles.track, disabled && styles.disabled, { backgroundColor: colors.input }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -41,6 +43,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
+            disabled={disabled}
             onPress={() => selectValue(option.value)}
             style={({ pressed }) => [styles.target, pressed && styles.pressed]}
           >
@@ -75,5 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.segment,
   },
+  disabled: { opacity: opacities.disabled },
   pressed: { opacity: opacities.pressed },
 });

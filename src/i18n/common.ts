@@ -23,6 +23,7 @@ export const commonText = {
   loadErrorTitle: 'Couldn’t load this',
   loadErrorMessage: 'Check your connection and try again.',
 
+  priceChart: (symbol: string) => `${symbol} price chart`,
   chartUnavailable: 'No prices to chart yet',
   entryLevel: (price: string) => `Entry ${price}`,
   stopLevel: (price: string) => `Stop ${price}`,

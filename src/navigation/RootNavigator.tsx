@@ -5,6 +5,7 @@ import { VerifyEmailScreen } from '@/features/auth/VerifyEmailScreen';
 import { ConnectBrokerageScreen } from '@/features/broker/ConnectBrokerageScreen';
 import { DisclosureScreen } from '@/features/onboarding/DisclosureScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
+import { SignalDetailScreen } from '@/features/signals/SignalDetailScreen';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { useSessionStore } from '@/stores/session-store';
 
@@ -25,6 +26,7 @@ const signInScreen = <Stack.Screen name="SignIn" component={SignInScreen} />;
 const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="SignalDetail" component={SignalDetailScreen} />
     <Stack.Screen name="ConnectBrokerage" component={ConnectBrokerageScreen} />
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
   </>

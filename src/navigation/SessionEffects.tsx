@@ -1,5 +1,6 @@
 import { usePushEvents } from '@/features/notifications/use-push-events';
 import { usePushRegistration } from '@/features/notifications/use-push-registration';
+import { useOrderToasts } from '@/features/signals/use-order-toasts';
 import { useLiveUpdates } from '@/query/use-live-updates';
 import { useOutageRecovery } from '@/query/use-outage-recovery';
 
@@ -7,6 +8,7 @@ import { useOutageRecovery } from '@/query/use-outage-recovery';
 export function SessionEffects() {
   useLiveUpdates();
   useOutageRecovery();
+  useOrderToasts();
   usePushRegistration();
   usePushEvents();
   return null;

@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName, TabBar } from '@/components';
+import { SignalsScreen } from '@/features/signals/SignalsScreen';
+import { usePendingSignals } from '@/features/signals/use-pending-signals';
 import { tabText } from '@/i18n/navigation';
 
 import type { TabParamList } from './routes';
@@ -22,6 +24,7 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 }
 
 export function TabNavigator() {
+  const pendingCount = usePendingSignals().length;
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen
@@ -36,8 +39,11 @@ export function TabNavigator() {
       />
       <Tab.Screen
         name="Signals"
-        component={UnregisteredTab}
-        options={createTabOptions(tabText.signals, 'zap')}
+        component={SignalsScreen}
+        options={{
+          ...createTabOptions(tabText.signals, 'zap'),
+          tabBarBadge: pendingCount > 0 ? pendingCount : undefined,
+        }}
       />
       <Tab.Screen
         name="Trades"

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressBar, Text } from '@/components';
+import { signalsText } from '@/i18n/signals';
+import { formatPercent } from '@/lib/format-number';
+import { spacing } from '@/theme';
+
+type Props = { confidence: number };
+
+export function ConfidenceMeter({ confidence }: Props) {
+  return (
+    <View style={styles.meter}>
+      <View style={styles.labels}>
+        <Text variant="label" color="textSecondary">
+          {signalsText.confidence}
+        </Text>
+        <Text weight="semibold" tabular>
+          {formatPercent(confidence)}
+        </Text>
+      </View>
+      <ProgressBar progress={confidence} label={signalsText.confidence} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: spacing.xs },
+  labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

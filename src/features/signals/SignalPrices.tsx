@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+
+import { PriceChart, Stat, StatRow } from '@/components';
+import { commonText } from '@/i18n/common';
+import { signalsText } from '@/i18n/signals';
+import { formatMoney, formatPercent } from '@/lib/format-number';
+import type { Signal } from '@/query/signals';
+import { useLivePrice } from '@/stores/price-store';
+
+type Props = { signal: Signal; chartHeight: number };
+
+/** The chart, and under it the entry, the stop and the loss at the stop. */
+export function SignalPrices({ signal, chartHeight }: Props) {
+  const { chart, symbol, entryPrice, stopPrice, lossAtStopFraction } = signal;
+  const prices = useMemo(() => chart.map(({ price }) => price), [chart]);
+
+  return (
+    <>
+      <PriceChart
+        prices={prices}
+        height={chartHeight}
+        label={commonText.priceChart(symbol)}
+        entryPrice={entryPrice}
+        stopPrice={stopPrice}
+      />
+      <StatRow>
+        <EntryStat signal={signal} />
+        <Stat
+          label={signalsText.stop}
+          value={formatMoney(stopPrice)}
+          caption={signalsText.stopDistance(formatPercent(signal.stopDistanceFraction, 1))}
+        />
+        <Stat
+          testID="loss-at-stop"
+          label={signalsText.lossAtStop}
+          value={formatMoney(signal.lossAtStop)}
+          caption={
+            lossAtStopFraction === null
+              ? undefined
+              : signalsText.ofEquity(formatPercent(lossAtStopFraction, 1))
+          }
+        />
+      </StatRow>
+    </>
+  );
+}
+
+function EntryStat({ signal }: { signal: Signal }) {
+  const lastPrice = useLivePrice(signal.symbol) ?? signal.lastPrice;
+  return (
+    <Stat
+      label={signalsText.entry}
+      value={formatMoney(signal.entryPrice)}
+      caption={lastPrice === null ? undefined : signalsText.currentPrice(formatMoney(lastPrice))}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { advanceTime } from '@test/device-events';
+import { createSignal, createSignalFeed } from '@test/factories/signals';
+import { failWithNetworkError, respondNever, respondWithError } from '@test/fake-api';
+import { act, renderHook, screen } from '@testing-library/react-native';
+
+import { publishSocketEvent } from '@/api/socket-events';
+
+import { useOrderToasts } from '../use-order-toasts';
+import {
+  APPROVE_ROUTE,
+  dragCard,
+  pressButton,
+  renderSignals,
+  TWO_SIGNALS,
+  waitForInputLock,
+} from './render-signals';
+
+const LIVE_FEED = { signals: [createSignal({ mode: 'live' })] };
+
+async function approveWithResponse(response: object) {
+  const { api } = await renderSignals(TWO_SIGNALS, { [APPROVE_ROUTE]: response });
+  api.setRoutes({ 'GET /signals': respondNever });
+  await pressButton('Approve');
+  await waitForInputLock();
+}
+
+function createOutcome(overrides: object) {
+  return { id: 'nvda', state: 'approved', reason: null, qty: 13, orderStatus: null, ...overrides };
+}
+
+test('the card leaves before the server answers', async () => {
+  await approveWithResponse(respondNever);
+  expect(screen.getByTestId('signal-card')).toHaveTextContent(/^AMD/);
+});
+
+test('an accepted order is reported as sent, not as bought', async () => {
+  await approveWithResponse(createOutcome({ orderStatus: 'submitted' }));
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Order sent/);
+  expect(screen.queryByText(/bought/i)).toBeNull();
+});
+
+test('a fill is announced when its socket event arrives', async () => {
+  await renderSignals();
+  const { getByTestId } = screen;
+  renderHook(useOrderToasts);
+  act(() => publishSocketEvent('signal:update', { symbol: 'NVDA', state: 'filled', reason: null }));
+  expect(getByTestId('toast')).toHaveTextContent(/Bought NVDA/);
+});
+
+test('an order with an unknown outcome is listed as being checked', async () => {
+  await approveWithResponse(createOutcome({ orderStatus: 'pending_submit' }));
+  expect(screen.getByTestId('orders-in-flight')).toHaveTextContent(/Checking with your brokerage/);
+});
+
+test.each([
+  ['expired', 'Price moved; proposal withdrawn.'],
+  ['rejected', 'Insufficient buying power.'],
+])('an approval that ends %s shows the reason', async (state, reason) => {
+  await approveWithResponse(createOutcome({ state, reason }));
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+});
+
+test('a failed request brings the card back with the reason', async () => {
+  await approveWithResponse(respondWithError(409, 'paused', 'You have paused proposals.'));
+  expect(screen.getByTestId('signal-card')).toHaveTextContent(/^NVDA/);
+  expect(screen.getByTestId('decision-failure')).toHaveTextContent(/You have paused proposals/);
+});
+
+test('an unanswered approval is not reported as a failure', async () => {
+  await approveWithResponse(failWithNetworkError);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/can’t tell yet/);
+});
+
+test('a card leaves the stack at its deadline without a server update', async () => {
+  await renderSignals({ signals: [createSignal({ expiresAt: '2027-01-12T15:30:03Z' })] });
+  await advanceTime(3_000);
+  expect(screen.getByText('No proposals right now.')).toBeOnTheScreen();
+});
+
+test('a live swipe asks for confirmation before sending anything', async () => {
+  const { api } = await renderSignals(LIVE_FEED);
+  await dragCard(400);
+  expect(screen.getByText('Buy 13 NVDA at ~$187.42, stop $180.90?')).toBeOnTheScreen();
+  expect(api.getRequests(APPROVE_ROUTE)).toEqual([]);
+});
+
+test('a confirmed live approval carries the confirmation', async () => {
+  const { api } = await renderSignals(LIVE_FEED);
+  await pressButton('Approve');
+  await waitForInputLock();
+  await pressButton('Buy 13 NVDA');
+  expect(api.getRequests(APPROVE_ROUTE)[0].body).toEqual({ qty: 13, liveConfirmed: true });
+});
+
+test('a double tap on Approve does not confirm a live order', async () => {
+  const { api } = await renderSignals(LIVE_FEED);
+  await pressButton('Approve');
+  await pressButton('Buy 13 NVDA');
+  expect(api.getRequests(APPROVE_ROUTE)).toEqual([]);
+});
+
+test('the live confirmation closes when its signal is withdrawn', async () => {
+  const { api, queryClient } = await renderSignals(LIVE_FEED);
+  await pressButton('Approve');
+
+  api.setRoutes({
+    'GET /signals': createSignalFeed({ signals: [createSignal({ symbol: 'AMD', mode: 'live' })] }),
+  });
+  void queryClient.invalidateQueries();
+  await advanceTime(10);
+
+  expect(screen.queryByTestId('live-approval-sheet')).toBeNull();
+});

@@ -1,0 +1,45 @@
+import { ApiError, getErrorMessage } from '@/api/errors';
+import type { Toast } from '@/components';
+import { signalsText } from '@/i18n/signals';
+import type { DecisionOutcome, DecisionRequest } from '@/query/signals';
+
+const { outcome: text } = signalsText;
+
+/** Describes an order that has ended. Returns null for any other signal state. */
+export function describeOrderResult(
+  symbol: string,
+  { state, reason }: { state: string; reason: string | null },
+): Toast | null {
+  if (state === 'filled')
+    return { kind: 'success', message: text.bought(symbol), detail: text.filledDetail };
+  if (state === 'rejected')
+    return { kind: 'error', message: text.orderRejected(symbol), detail: reason ?? undefined };
+  return null;
+}
+
+export function describeApproval(symbol: string, outcome: DecisionOutcome): Toast | null {
+  if (outcome.state === 'expired') {
+    return { kind: 'error', message: text.notSent(symbol), detail: outcome.reason ?? text.expired };
+  }
+  if (outcome.state === 'approved') {
+    const message = outcome.orderStatus === 'pending_submit' ? text.checking : text.sent;
+    return { message, detail: signalsText.buySymbol(outcome.qty, symbol) };
+  }
+  return describeOrderResult(symbol, outcome);
+}
+
+export function describeFailure(error: Error, { signal, decision }: DecisionRequest): Toast {
+  // Without a response, the order may have been sent.
+  if (decision === 'approve' && error instanceof ApiError && error.status === null) {
+    return {
+      kind: 'error',
+      message: text.unanswered(signal.symbol),
+      detail: text.unansweredDetail,
+    };
+  }
+  return {
+    kind: 'error',
+    message: text.failed[decision](signal.symbol),
+    detail: getErrorMessage(error),
+  };
+}
