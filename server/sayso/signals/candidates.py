@@ -36,15 +36,18 @@ def store_candidate(
         .returning(Candidate)
     )
     if candidate is not None:
-        outcome = CandidateOutcome(
-            candidate_id=candidate.id,
-            setup=candidate.setup,
-            confidence=candidate.confidence,
-            is_recheck=is_recheck,
-            next_bar_at=candidate.triggered_at,
-        )
-        session.add(outcome)
+        session.add(build_open_outcome(candidate))
     return candidate
+
+
+def build_open_outcome(candidate: Candidate) -> CandidateOutcome:
+    return CandidateOutcome(
+        candidate_id=candidate.id,
+        setup=candidate.setup,
+        confidence=candidate.confidence,
+        is_recheck=candidate.is_recheck,
+        next_bar_at=candidate.triggered_at,
+    )
 
 
 def sample_chart_points(bars: SessionBars, symbol: str) -> list[dict[str, str]]:

@@ -3,8 +3,9 @@
 import uuid
 from dataclasses import dataclass
 from enum import StrEnum
+from typing import Any
 
-from sqlalchemy import case, func, select
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
@@ -45,7 +46,7 @@ class OutcomeTotals:
         return round(total / self.sample_size, 4) if self.sample_size >= MIN_SAMPLE_SIZE else None
 
 
-TOTAL_COLUMNS = (
+TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
     func.count(),
     func.count().filter(CandidateOutcome.net_r > 0),
     func.sum(CandidateOutcome.net_r),

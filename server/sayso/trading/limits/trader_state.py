@@ -2,7 +2,7 @@
 
 import uuid
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -24,7 +24,7 @@ from sayso.trading.limits.halt import is_buying_halted
 from sayso.trading.limits.user_limits import UserLimits, load_user_limits
 from sayso.users.models import User
 
-SymbolsByConnection = dict[uuid.UUID | None, list[str]]
+SymbolsByConnection = dict[uuid.UUID | None, Sequence[str]]
 
 
 @dataclass(frozen=True)
@@ -68,7 +68,7 @@ class TraderState:
     # Those that count against the quota.
     signal_count_today: int
     # Proposed to `account` today.
-    proposed_symbols: list[str]
+    proposed_symbols: Sequence[str]
     is_buying_halted: bool
     now: datetime
 

@@ -1,0 +1,121 @@
+import itertools
+
+from sayso.core.trading_mode import TradingMode
+from sayso.engine import Setup
+from sayso.signals.candidates import build_open_outcome
+from sayso.signals.models import SignalState
+from tests.factories.broker import create_connection
+from tests.factories.signals import create_candidate, create_outcome, create_signal
+from tests.factories.trading import create_closed_position, create_position
+from tests.factories.users import create_user
+
+symbols = (f"S{number}" for number in itertools.count())
+
+
+def create_ended_candidates(session, net_r_values, **overrides):
+    candidates = []
+    for net_r in net_r_values:
+        candidates.append(create_candidate(session, symbol=next(symbols), **overrides))
+        create_outcome(session, candidates[-1], net_r)
+    return candidates
+
+
+def get_section(client, name, key):
+    return {entry[key]: entry for entry in client.get("/track-record").json()[name]}
+
+
+def test_realized_record_summarizes_closed_positions(client, session, user, connection):
+    for realized_pl in [100, 50, -30, 0]:
+        create_closed_position(session, user, connection, realized_pl, symbol=next(symbols))
+    create_position(session, user, connection)
+
+    assert get_section(client, "realized", "mode")["paper"] == {
+        "mode": "paper",
+        "tradeCount": 4,
+        "winCount": 2,
+        "lossCount": 1,
+        "realizedPl": "120.00",
+        "winRate": 0.5,
+        "averageGain": "75.00",
+        "averageLoss": "-30.00",
+    }
+
+
+def test_paper_and_live_results_are_separate(
+    client, runtime, session, fake_broker, user, connection
+):
+    live_connection = create_connection(runtime, fake_broker, user, TradingMode.LIVE)
+    create_closed_position(session, user, connection, 100)
+    create_closed_position(session, user, live_connection, -30)
+
+    realized = get_section(client, "realized", "mode")
+
+    assert (realized["paper"]["realizedPl"], realized["live"]["realizedPl"]) == ("100.00", "-30.00")
+
+
+def test_results_of_other_users_are_excluded(client, runtime, session, fake_broker):
+    other_user = create_user(session)
+    other_connection = create_connection(runtime, fake_broker, other_user)
+    [candidate] = create_ended_candidates(session, [1])
+    create_closed_position(session, other_user, other_connection, 100, symbol=candidate.symbol)
+
+    assert get_section(client, "realized", "mode")["paper"]["tradeCount"] == 0
+    assert get_section(client, "decisions", "decision")["approved"]["record"]["sampleSize"] == 0
+
+
+def test_proposals_are_grouped_by_the_users_decision(client, session, user):
+    candidates = create_ended_candidates(session, [1, -1, 1, -1, 1])
+    states = ["filled", "rejected", "skipped", "expired", "pending"]
+    for candidate, state in zip(candidates, states, strict=True):
+        create_signal(session, user, candidate=candidate, state=SignalState(state))
+
+    decisions = get_section(client, "decisions", "decision")
+
+    assert {
+        decision: (entry["record"]["winCount"], entry["record"]["sampleSize"])
+        for decision, entry in decisions.items()
+    } == {"approved": (1, 2), "skipped": (1, 1), "expired": (0, 1)}
+
+
+def test_setup_with_29_results_has_no_rate(client, session):
+    create_ended_candidates(session, [1] * 29, setup=Setup.GAP_UP)
+
+    record = get_section(client, "setups", "setup")["gap_up"]["record"]
+
+    assert (record["sampleSize"], record["winRate"], record["meanNetR"]) == (29, None, None)
+
+
+def test_setup_with_30_results_has_a_labelled_rate(client, session):
+    create_ended_candidates(session, [1.5] * 18 + [-1] * 12, setup=Setup.GAP_UP)
+
+    assert get_section(client, "setups", "setup")["gap_up"]["record"] == {
+        "source": "hypothetical",
+        "sampleSize": 30,
+        "winCount": 18,
+        "winRate": 0.6,
+        "meanNetR": 0.5,
+    }
+
+
+def test_check_again_does_not_count_a_setup_twice(client, session):
+    create_ended_candidates(session, [1], setup=Setup.GAP_UP, is_recheck=True)
+
+    assert get_section(client, "setups", "setup")["gap_up"]["record"]["sampleSize"] == 0
+
+
+def test_trade_in_progress_is_not_counted(client, session):
+    session.add(build_open_outcome(create_candidate(session, setup=Setup.GAP_UP)))
+    session.commit()
+
+    assert get_section(client, "setups", "setup")["gap_up"]["record"]["sampleSize"] == 0
+
+
+def test_calibration_compares_stated_confidence_with_the_win_rate(client, session):
+    create_ended_candidates(session, [1] * 20, confidence=0.50)
+    create_ended_candidates(session, [-1] * 20, confidence=0.54)
+    create_ended_candidates(session, [1], confidence=0.55)
+
+    calibration_bin = get_section(client, "calibration", "minConfidence")[0.5]
+
+    assert calibration_bin["meanConfidence"] == 0.52
+    assert (calibration_bin["record"]["winRate"], calibration_bin["winRateMargin"]) == (0.5, 0.155)
