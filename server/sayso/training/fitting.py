@@ -23,15 +23,18 @@ MONOTONE_CONSTRAINTS = {
     "vwap_distance_atr": 0,
     "market_trend_percent": 0,
 }
-TREE_COUNT = 300
-# The labels are almost all noise, so each tree is a single split at a random threshold.
+# All candidates of a period share the market's state, so a split on it has far fewer independent
+# observations than LightGBM assumes. Its gain is discounted accordingly.
+SPLIT_GAIN_WEIGHTS = {"market_trend_percent": 0.2}
+TREE_COUNT = 150
+# The labels are almost all noise, so each tree is a single split.
 LIGHTGBM_PARAMETERS = {
     "objective": "binary",
     "num_leaves": 2,
-    "extra_trees": True,
     "learning_rate": 0.02,
     "lambda_l2": 50,
-    "feature_fraction": 0.34,
+    "feature_fraction": 0.5,
+    "feature_contri": [SPLIT_GAIN_WEIGHTS.get(name, 1.0) for name in MONOTONE_CONSTRAINTS],
     "monotone_constraints": list(MONOTONE_CONSTRAINTS.values()),
     # A missing feature counts as 0. A branch of its own would learn when the data lacked SPY.
     "use_missing": False,
@@ -47,6 +50,8 @@ PURGE_INTERVAL = pd.Timedelta(days=14)
 CALIBRATION_FOLD_COUNT = 5
 # Above 0, so that calibration keeps the ranking; at most 1, so that it never inflates a score.
 CALIBRATION_SLOPE_BOUNDS = (0.1, 1.0)
+# A period's win rate largely reflects that period's market, so it is shrunk towards 0.5.
+BASE_RATE_WEIGHT = 0.5
 SELECTED_FRACTION = 0.5
 
 
@@ -55,7 +60,8 @@ def fit_model(candidates: pd.DataFrame) -> ConfidenceModel:
     raw_scores = predict_raw_scores(booster, get_feature_table(candidates))
     slope = _estimate_calibration_slope(candidates)
     base_rate = (candidates["net_r"] > 0).mean()
-    intercept = float(np.log(base_rate / (1 - base_rate)) - slope * raw_scores.mean())
+    base_log_odds = BASE_RATE_WEIGHT * np.log(base_rate / (1 - base_rate))
+    intercept = float(base_log_odds - slope * raw_scores.mean())
     calibration = Calibration(round(slope, 6), round(intercept, 6))
     min_confidence = np.quantile(calibration.compute_probability(raw_scores), 1 - SELECTED_FRACTION)
     trained_through = candidates["session_date"].max().date()
