@@ -8,6 +8,7 @@ import { systemBrowser } from '@/services/browser';
 import { deviceFiles } from '@/services/files';
 import { secureTokenStorage } from '@/services/token-storage';
 
+import { fakeBilling } from './billing.fake';
 import { webBrowser } from './browser.fake';
 import { DevOverlay } from './DevOverlay';
 import { webFiles } from './files.fake';
@@ -31,6 +32,12 @@ const platformServices =
       };
 
 registerApp(
-  { api: createApiClient(apiBaseUrl), apiBaseUrl, push: fakePush, ...platformServices },
+  {
+    api: createApiClient(apiBaseUrl),
+    apiBaseUrl,
+    billing: fakeBilling,
+    push: fakePush,
+    ...platformServices,
+  },
   createElement(DevOverlay),
 );

@@ -3,6 +3,7 @@ import { APP_LINK_PREFIX } from '@/navigation/linking';
 import type { Services } from '@/services/services-context';
 
 import { API_BASE_URL } from './fake-api';
+import { createFakeBilling } from './fake-billing';
 import { createIdlePush } from './fake-push';
 
 export function createFakeTokenStorage(initialToken: string | null) {
@@ -19,6 +20,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     api: createApiClient(API_BASE_URL),
     apiBaseUrl: API_BASE_URL,
     linkPrefix: APP_LINK_PREFIX,
+    billing: createFakeBilling(),
     browser: { openAuthSession: jest.fn(async () => null), openPage: jest.fn(async () => {}) },
     files: {
       shareCsv: jest.fn(async () => {}),

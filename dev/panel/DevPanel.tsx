@@ -9,12 +9,14 @@ import { ControlsSection } from './ControlsSection';
 import { LoginsSection } from './LoginsSection';
 import { MailSection } from './MailSection';
 import { PushSection } from './PushSection';
+import { StoreSection } from './StoreSection';
 import type { DevState } from './use-dev-state';
 
 const SECTIONS = [
   { value: 'controls', label: 'Controls' },
   { value: 'logins', label: 'Logins' },
   { value: 'mail', label: 'Mail' },
+  { value: 'store', label: 'Store' },
 ] as const;
 
 type Props = { devState: DevState };
@@ -47,6 +49,7 @@ export function DevPanel({ devState }: Props) {
           <LoginsSection logins={devState.testLogins} onComplete={closePanel} />
         )}
         {section === 'mail' && <MailSection />}
+        {section === 'store' && <StoreSection onComplete={closePanel} />}
       </Sheet>
     </>
   );

@@ -22,6 +22,7 @@ export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';
 export { Screen } from './Screen';
 export { SectionHeader } from './SectionHeader';
+export { SectionState } from './SectionState';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { getAmountColor, SignedAmount } from './SignedAmount';

@@ -5,6 +5,8 @@ import { VerifyEmailScreen } from '@/features/auth/VerifyEmailScreen';
 import { ConnectBrokerageScreen } from '@/features/broker/ConnectBrokerageScreen';
 import { DisclosureScreen } from '@/features/onboarding/DisclosureScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
+import { PlansScreen } from '@/features/plans/PlansScreen';
+import { SeasonScreen } from '@/features/season/SeasonScreen';
 import { SignalDetailScreen } from '@/features/signals/SignalDetailScreen';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { useSessionStore } from '@/stores/session-store';
@@ -23,12 +25,18 @@ const onboardingScreens = (
 
 const signInScreen = <Stack.Screen name="SignIn" component={SignInScreen} />;
 
-const signedInScreens = (
+const tabsScreen = <Stack.Screen key="tabs" name="Tabs" component={TabNavigator} />;
+
+const connectScreen = (
+  <Stack.Screen key="connect" name="ConnectBrokerage" component={ConnectBrokerageScreen} />
+);
+
+const detailScreens = (
   <>
-    <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="SignalDetail" component={SignalDetailScreen} />
-    <Stack.Screen name="ConnectBrokerage" component={ConnectBrokerageScreen} />
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+    <Stack.Screen name="Plans" component={PlansScreen} />
+    <Stack.Screen name="Season" component={SeasonScreen} />
   </>
 );
 
@@ -37,12 +45,16 @@ export function RootNavigator() {
   const needsBrokerage = useSessionStore((state) => state.needsBrokerage);
   const hasAcceptedDisclosure = usePreferencesStore((state) => state.hasAcceptedDisclosure);
   const guestScreens = hasAcceptedDisclosure ? signInScreen : onboardingScreens;
+  // When the set of screens changes, the navigator opens the first one.
+  const signedInScreens = (
+    <>
+      {needsBrokerage ? [connectScreen, tabsScreen] : [tabsScreen, connectScreen]}
+      {detailScreens}
+    </>
+  );
 
   return (
-    <Stack.Navigator
-      initialRouteName={isSignedIn && needsBrokerage ? 'ConnectBrokerage' : undefined}
-      screenOptions={{ headerShown: false }}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSignedIn ? signedInScreens : guestScreens}
     </Stack.Navigator>
   );

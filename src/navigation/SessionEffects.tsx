@@ -1,5 +1,7 @@
 import { usePushEvents } from '@/features/notifications/use-push-events';
 import { usePushRegistration } from '@/features/notifications/use-push-registration';
+import { usePurchaseSync } from '@/features/plans/use-purchase-sync';
+import { useOpenAppTask } from '@/features/season/use-activity-tasks';
 import { useOrderToasts } from '@/features/signals/use-order-toasts';
 import { useLiveUpdates } from '@/query/use-live-updates';
 import { useOutageRecovery } from '@/query/use-outage-recovery';
@@ -11,5 +13,7 @@ export function SessionEffects() {
   useOrderToasts();
   usePushRegistration();
   usePushEvents();
+  usePurchaseSync();
+  useOpenAppTask();
   return null;
 }

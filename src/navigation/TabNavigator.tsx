@@ -6,6 +6,7 @@ import {
 import { Icon, type IconName, TabBar } from '@/components';
 import { SignalsScreen } from '@/features/signals/SignalsScreen';
 import { usePendingSignals } from '@/features/signals/use-pending-signals';
+import { TodayScreen } from '@/features/today/TodayScreen';
 import { tabText } from '@/i18n/navigation';
 
 import type { TabParamList } from './routes';
@@ -29,7 +30,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen
         name="Today"
-        component={UnregisteredTab}
+        component={TodayScreen}
         options={createTabOptions(tabText.today, 'sun')}
       />
       <Tab.Screen

@@ -1,13 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createTimeoutFetch, unwrapResponse } from '@/api/client';
-import type { Schemas } from '@/api/types';
+import type { Schemas, TradingMode } from '@/api/types';
 import { useApi } from '@/services/services-context';
 
 import { queryKeys } from './keys';
 
 // Completing a connection makes several brokerage calls in sequence.
 const COMPLETE_CONNECTION_TIMEOUT_MS = 30_000;
+// Disconnecting first waits for the brokerage to confirm each stop and to revoke the token.
+export const DISCONNECT_TIMEOUT_MS = 45_000;
 
 export function useBrokerConnections() {
   const api = useApi();
@@ -21,10 +23,7 @@ export function useBrokerConnections() {
 export function useActiveConnection() {
   const { data } = useBrokerConnections();
   if (!data) return undefined;
-  return (
-    data.connections.find(({ mode, status }) => mode === data.activeMode && status !== 'revoked') ??
-    null
-  );
+  return data.connections.find(({ mode }) => mode === data.activeMode) ?? null;
 }
 
 export function useBrokerAccount() {
@@ -37,11 +36,20 @@ export function useBrokerAccount() {
   });
 }
 
+export function useEquityHistory(connection: Schemas['BrokerageAccount']) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.broker.equityHistory, connection.connectionId],
+    queryFn: () => unwrapResponse(api.GET('/broker/equity-history')),
+    enabled: connection.status === 'connected',
+  });
+}
+
 export function useCompleteConnection() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: { code: string; state: string }) =>
+    mutationFn: (body: Schemas['CompleteConnectRequest']) =>
       unwrapResponse(
         api.POST('/broker/connect/complete', {
           body,
@@ -49,6 +57,44 @@ export function useCompleteConnection() {
         }),
       ),
     // After a timeout the server may still have stored the connection.
+    onSettled: () => void queryClient.invalidateQueries(),
+  });
+}
+
+export function useSwitchMode() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schemas['ModeRequest']) => unwrapResponse(api.PUT('/broker/mode', { body })),
+    onSuccess(connections) {
+      queryClient.setQueryData(queryKeys.broker.connections, connections);
+      // The previous mode's figures must never appear under the new mode's badge.
+      const { broker, events, positions, signals } = queryKeys;
+      for (const queryKey of [
+        broker.account,
+        broker.equityHistory,
+        events.all,
+        positions.all,
+        signals.all,
+      ]) {
+        void queryClient.resetQueries({ queryKey });
+      }
+    },
+    onSettled: () => void queryClient.invalidateQueries(),
+  });
+}
+
+export function useDisconnectBrokerage() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (mode: TradingMode) =>
+      unwrapResponse(
+        api.DELETE('/broker', {
+          params: { query: { mode } },
+          fetch: createTimeoutFetch(DISCONNECT_TIMEOUT_MS),
+        }),
+      ),
     onSettled: () => void queryClient.invalidateQueries(),
   });
 }

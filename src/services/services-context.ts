@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { ApiClient } from '@/api/client';
 
+import type { Billing } from './billing';
 import type { Browser } from './browser';
 import type { Files } from './files';
 import type { Push } from './push';
@@ -13,6 +14,7 @@ export type Services = {
   apiBaseUrl: string;
   /** The start of every link into the app, ending in a slash. */
   linkPrefix: string;
+  billing: Billing;
   browser: Browser;
   files: Files;
   push: Push;
