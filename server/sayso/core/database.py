@@ -1,20 +1,26 @@
 """The declarative base, shared column types and the engine."""
 
 import uuid
+from collections.abc import Collection
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, Any
 
 from sqlalchemy import (
+    ColumnElement,
     DateTime,
     Engine,
     Enum,
     ForeignKey,
     MetaData,
     Numeric,
+    SQLColumnExpression,
     Text,
+    Uuid,
+    any_,
     create_engine,
+    literal,
     make_url,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -68,3 +74,10 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         hide_parameters=True,
         connect_args={"options": "-c timezone=UTC -c jit=off"},
     )
+
+
+def match_any_id(
+    column: SQLColumnExpression[uuid.UUID | None], ids: Collection[uuid.UUID]
+) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, with one array parameter in place of a parameter per id."""
+    return column == any_(literal(list(ids), ARRAY(Uuid())))

@@ -33,7 +33,7 @@ ERROR_CLASS_BY_STATUS: dict[int, type[ApiError]] = {
 
 
 def collect_error_codes(error_class: type[ApiError]) -> set[str]:
-    return {error_class.code}.union(*map(collect_error_codes, error_class.__subclasses__()))
+    return error_class.list_codes().union(*map(collect_error_codes, error_class.__subclasses__()))
 
 
 def declare_error_codes(json_schema: dict[str, Any]) -> None:

@@ -15,6 +15,11 @@ class ApiError(Exception):
         self.headers: dict[str, str] = {}
         super().__init__(self.message)
 
+    @classmethod
+    def list_codes(cls) -> set[str]:
+        """Return the codes that the OpenAPI file declares for this class."""
+        return {cls.code}
+
 
 class InvalidInputError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY

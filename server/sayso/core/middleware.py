@@ -56,7 +56,10 @@ class RequestContextMiddleware:
 
 
 class BodySizeLimitMiddleware:
-    """Stops reading a request body as soon as it is known to exceed its limit."""
+    """Stops reading a request body at its limit.
+
+    Starlette's own limit answers in plain text, not in the API's error shape.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
