@@ -32,13 +32,15 @@ def connect_to_maintenance_database() -> psycopg.Connection:
     return psycopg.connect(get_database_url("postgres"), autocommit=True, connect_timeout=5)
 
 
-def create_database(database_name: str) -> None:
-    """Create `database_name` unless it exists."""
+def create_database(database_name: str) -> bool:
+    """Create `database_name` unless it exists, and return whether it is new."""
     with connect_to_maintenance_database() as connection:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
-        if connection.execute(query, [database_name]).fetchone() is None:
-            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
-            connection.execute(statement.format(sql.Identifier(database_name)))
+        if connection.execute(query, [database_name]).fetchone():
+            return False
+        statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+        connection.execute(statement.format(sql.Identifier(database_name)))
+        return True
 
 
 def drop_database(database_name: str) -> None:

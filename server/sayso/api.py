@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from sayso.core.error_responses import ErrorResponse, register_error_handlers
 from sayso.core.middleware import BodySizeLimitMiddleware, RequestContextMiddleware
 from sayso.core.runtime import Runtime
+from sayso.notifications.sockets import mount_socket_server
 from sayso.routers import ROUTERS
 
 
@@ -37,6 +38,7 @@ def create_api(runtime: Runtime) -> FastAPI:
     app.state.brokerage_semaphore = asyncio.Semaphore(
         runtime.settings.max_concurrent_brokerage_requests
     )
+    mount_socket_server(app, runtime)
     app.add_middleware(BodySizeLimitMiddleware)
     app.add_middleware(RequestContextMiddleware, clock=runtime.clock)
     return app

@@ -27,6 +27,8 @@ def create_celery_app(runtime: Runtime, tasks: Iterable[TaskDefinition]) -> Cele
         worker_enable_remote_control=False,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        # Every scheduled task is a sweep, so the scheduler needs no state on disk.
+        beat_scheduler="celery.beat:Scheduler",
         beat_schedule={},
     )
     for task in tasks:

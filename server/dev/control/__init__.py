@@ -1,0 +1,1 @@
+"""The server behind the dev panel. It also hosts every fake service."""

@@ -1,0 +1,1 @@
+"""The prices behind the fake broker: synthetic, or replayed from Parquet files."""

@@ -1,0 +1,52 @@
+from collections.abc import Collection, Sequence
+from datetime import date, datetime
+from pathlib import Path
+
+from pydantic import TypeAdapter
+
+from dev.market.session_source import SessionSource
+from dev.market.synthetic import (
+    SCRIPTABLE_SYMBOLS,
+    SYNTHETIC_SYMBOLS,
+    BreakoutScript,
+    generate_daily_bar,
+    generate_minute_bars,
+)
+from sayso.core.clock import get_new_york_date
+from sayso.market_data.types import Bar
+
+SCRIPT_LIST = TypeAdapter(list[BreakoutScript])
+
+
+class SyntheticSource(SessionSource):
+    """Seeded prices, in which the engine finds only the breakouts that were scripted."""
+
+    def __init__(self, state_directory: Path) -> None:
+        super().__init__()
+        self._scripts_path = state_directory / "breakouts.json"
+        self._scripts: list[BreakoutScript] = []
+        if self._scripts_path.exists():
+            self._scripts = SCRIPT_LIST.validate_json(self._scripts_path.read_bytes())
+
+    def get_session_bars(self, symbol: str, session_date: date) -> Sequence[Bar]:
+        if symbol not in SYNTHETIC_SYMBOLS:
+            return []
+        return generate_minute_bars(symbol, session_date, self._scripts)
+
+    def get_daily_bar(self, symbol: str, session_date: date) -> Bar | None:
+        if symbol not in SYNTHETIC_SYMBOLS:
+            return None
+        return generate_daily_bar(symbol, session_date)
+
+    def list_unscripted_symbols(self, session_date: date) -> list[str]:
+        scripted_symbols = {
+            script.symbol for script in self._scripts if script.session_date == session_date
+        }
+        return [symbol for symbol in SCRIPTABLE_SYMBOLS if symbol not in scripted_symbols]
+
+    def script_breakout(self, scan_at: datetime, held_symbols: Collection[str]) -> None:
+        """Prefer a symbol that no account holds, since a held one is not proposed."""
+        symbols = self.list_unscripted_symbols(get_new_york_date(scan_at))
+        symbol = min(symbols, key=lambda symbol: symbol in held_symbols)
+        self._scripts.append(BreakoutScript(symbol, scan_at))
+        self._scripts_path.write_bytes(SCRIPT_LIST.dump_json(self._scripts))
