@@ -7,6 +7,7 @@ module.exports = {
   // The first test of a file also pays for transforming the modules that it loads lazily.
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/__tests__/**/*.test.ts?(x)'],

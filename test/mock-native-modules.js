@@ -9,6 +9,10 @@ jest.mock(
 );
 // Without the Nitro runtime, MMKV uses its own in-memory implementation.
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+}));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),

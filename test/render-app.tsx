@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { getLinkingURL } from 'expo-linking';
 
 import { App } from '@/App';
 import type { Services } from '@/services/services-context';
@@ -29,7 +29,7 @@ export function renderApp({
   const tokenStorage = createFakeTokenStorage(storedToken);
   const services = createFakeServices({ tokenStorage, ...serviceOverrides });
   usePreferencesStore.setState({ hasAcceptedDisclosure });
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(launchUrl);
+  jest.mocked(getLinkingURL).mockReturnValue(launchUrl);
 
   render(<App services={services} />);
 

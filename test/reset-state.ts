@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { useToastStore } from '@/components/toast-store';
+import { usePushStatusStore } from '@/features/notifications/push-status-store';
 import { useConnectivityStore } from '@/stores/connectivity-store';
 import { deviceStorage } from '@/stores/device-storage';
 import { usePreferencesStore } from '@/stores/preferences-store';
@@ -14,6 +15,7 @@ const STORES: any[] = [
   useConnectivityStore,
   usePreferencesStore,
   usePriceStore,
+  usePushStatusStore,
   useServerClockStore,
   useSessionStore,
   useToastStore,

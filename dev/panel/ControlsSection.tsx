@@ -28,7 +28,7 @@ export function ControlsSection({ devState, onComplete }: Props) {
       {listActionGroups(devState).map(({ title, actions }) => (
         <Fragment key={title}>
           <SectionHeader title={title} />
-          <View style={styles.actions}>
+          <View role="group" aria-label={title} style={styles.actions}>
             {actions.map((action) => (
               <Button
                 key={action.label}

@@ -41,6 +41,13 @@ export function createApp(page: Page) {
       await getButton('Continue').click();
     },
 
+    async signIn({ email, password }: Pick<User, 'email' | 'password'>) {
+      await getButton('Sign in').click();
+      await this.fillField('Email', email);
+      await this.fillField('Password', password);
+      await getButton('Sign in').click();
+    },
+
     /** Taps the button that opens the brokerage's authorisation page, and answers that page. */
     async authorizeBrokerage(buttonName: string, decision: 'Allow' | 'Deny' = 'Allow') {
       const popupPromise = page.waitForEvent('popup');

@@ -8,7 +8,7 @@ import { useServices } from '@/services/services-context';
 import { useSessionStore } from '@/stores/session-store';
 import { useAppFonts, useNavigationTheme } from '@/theme';
 
-import { linkingConfig } from './linking';
+import { createLinkingOptions } from './linking';
 import { RootNavigator } from './RootNavigator';
 import { SessionEffects } from './SessionEffects';
 
@@ -21,7 +21,7 @@ export function NavigationRoot() {
   const { isRestored: isSessionRestored } = useStoredSession();
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
-  const linking = useMemo(() => ({ prefixes: [linkPrefix], config: linkingConfig }), [linkPrefix]);
+  const linking = useMemo(() => createLinkingOptions(linkPrefix), [linkPrefix]);
 
   if (!areFontsLoaded || !isSessionRestored || isCacheRestoring) return null;
 

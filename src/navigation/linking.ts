@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 
 import type { RootStackParamList } from './routes';
 
@@ -24,3 +25,8 @@ export const linkingConfig: LinkingOptions<RootStackParamList>['config'] = {
     VerifyEmail: 'verify-email',
   },
 };
+
+export function createLinkingOptions(linkPrefix: string): LinkingOptions<RootStackParamList> {
+  // The default getInitialURL gives up after 150 ms, which can lose the link on a slow cold start.
+  return { prefixes: [linkPrefix], config: linkingConfig, getInitialURL: getLinkingURL };
+}

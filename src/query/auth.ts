@@ -16,7 +16,7 @@ async function prepareSession(
 ): Promise<NewSession> {
   const headers = { Authorization: `Bearer ${token}` };
   const needsBrokerage = await unwrapResponse(api.GET('/broker/connections', { headers })).then(
-    ({ connections }) => connections.every(({ status }) => status === 'revoked'),
+    ({ connections }) => connections.length === 0,
     () => false,
   );
   return { token, user, needsBrokerage };

@@ -7,24 +7,26 @@ import { useSessionStore } from '@/stores/session-store';
 
 import { CACHE_MAX_AGE_MS } from './query-client';
 
-const persister = createAsyncStoragePersister({ storage: deviceStorage, key: 'query-cache' });
+const STORAGE_KEY = 'query-cache';
 
 // The default drops a query whose last refetch failed, which is when its data is most needed.
 function hasRecentData({ state }: Query): boolean {
   return state.data !== undefined && Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS;
 }
 
-export const persistOptions = {
-  persister,
-  maxAge: CACHE_MAX_AGE_MS,
-  // Response shapes can differ between releases.
-  buster: Constants.expoConfig?.version,
-  dehydrateOptions: { shouldDehydrateQuery: hasRecentData, shouldDehydrateMutation: () => false },
-};
+export function createPersistOptions() {
+  return {
+    persister: createAsyncStoragePersister({ storage: deviceStorage, key: STORAGE_KEY }),
+    maxAge: CACHE_MAX_AGE_MS,
+    // Response shapes can differ between releases.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: { shouldDehydrateQuery: hasRecentData, shouldDehydrateMutation: () => false },
+  };
+}
 
 export function clearQueryCache(queryClient: QueryClient): void {
   queryClient.clear();
-  void persister.removeClient();
+  deviceStorage.removeItem(STORAGE_KEY);
 }
 
 /** Keeps one user's data from reaching the next. Returns the unsubscribe function. */

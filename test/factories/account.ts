@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/types';
 
 type User = Schemas['UserRecord'];
-type Connection = Schemas['ConnectionSummary'];
+type Connection = Schemas['BrokerageAccount'];
 
 export function createUser({ plan = 'none', ...overrides }: Partial<User> = {}): User {
   return {
@@ -32,7 +32,11 @@ export function createUser({ plan = 'none', ...overrides }: Partial<User> = {}):
 
 export function createConnection(overrides: Partial<Connection> = {}): Connection {
   return {
+    connectionId: 'connection-1',
     mode: 'paper',
+    accountNumberSuffix: '4821',
+    todayPl: '112.65',
+    todayPlPercent: 0.45,
     status: 'connected',
     equity: '25000.00',
     buyingPower: '24000.00',
@@ -48,7 +52,8 @@ export function createConnectionList(connections = [createConnection()]) {
   return {
     activeMode: connections[0]?.mode ?? 'paper',
     connections,
-    connectNotice: 'Alpaca does not endorse Sayso.',
+    brokerageName: 'Alpaca',
+    notice: 'Alpaca does not endorse Sayso.',
   };
 }
 

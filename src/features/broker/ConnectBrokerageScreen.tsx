@@ -76,7 +76,7 @@ export function ConnectBrokerageScreen({ navigation, route }: RootScreenProps<'C
       </Text>
       <Text color="textSecondary">{brokerText.subtitle}</Text>
       <QueryState query={connectionsQuery}>
-        {({ connectNotice }) => (
+        {({ notice }) => (
           <>
             <View role="radiogroup" aria-label={brokerText.modeLabel} style={styles.modes}>
               {MODES.map((option) => (
@@ -90,7 +90,7 @@ export function ConnectBrokerageScreen({ navigation, route }: RootScreenProps<'C
               ))}
             </View>
             <ListGroup plain>
-              <ListRow icon="shield" title={brokerText.noticeTitle} subtitle={connectNotice} />
+              <ListRow icon="shield" title={brokerText.noticeTitle} subtitle={notice} />
               <ListRow icon="link" {...brokerText.optionalConnection} />
             </ListGroup>
           </>

@@ -7,7 +7,7 @@ import { commonText } from '@/i18n/common';
 import { formatMoney } from '@/lib/format-number';
 import { spacing } from '@/theme';
 
-type Props = { connection: Schemas['ConnectionSummary']; onContinue: () => void };
+type Props = { connection: Schemas['BrokerageAccount']; onContinue: () => void };
 
 export function ConnectionSummary({ connection, onContinue }: Props) {
   return (

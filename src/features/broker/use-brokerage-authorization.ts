@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
 
 import { unwrapResponse } from '@/api/client';
@@ -32,7 +31,7 @@ export function useBrokerageAuthorization({
         api.POST('/broker/connect', { body: { mode, returnUrl, liveConfirmed: mode === 'live' } }),
       );
       const redirectUrl = await browser.openAuthSession(authorizationUrl, returnUrl);
-      if (redirectUrl) navigation.setParams({ ...Linking.parse(redirectUrl).queryParams });
+      if (redirectUrl) navigation.setParams(Object.fromEntries(new URL(redirectUrl).searchParams));
     },
   });
 

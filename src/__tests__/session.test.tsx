@@ -1,0 +1,85 @@
+import { advanceTime } from '@test/device-events';
+import { createUser } from '@test/factories/account';
+import { respondWithError } from '@test/fake-api';
+import { createFakeTokenStorage } from '@test/fake-services';
+import { getLatestSocket } from '@test/fake-socket';
+import { renderApp } from '@test/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { deviceStorage } from '@/stores/device-storage';
+import { useSessionStore } from '@/stores/session-store';
+
+test('a stored session opens the tabs', async () => {
+  renderApp();
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
+test('an unreadable keystore opens Sign-in', async () => {
+  const readToken = () => Promise.reject(new Error('Could not decrypt the value.'));
+  renderApp({ services: { tokenStorage: { ...createFakeTokenStorage(null), readToken } } });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a link at launch opens its screen with the tabs beneath it', async () => {
+  renderApp({ launchUrl: 'sayso://verify-email' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
+test('a link shows a guest only Sign-in', async () => {
+  renderApp({ storedToken: null, launchUrl: 'sayso://verify-email' });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a revoked session returns to Sign-in with an explanation', async () => {
+  const { api } = renderApp();
+  await screen.findByRole('tab', { name: 'Today' });
+  await advanceTime(1_000);
+  api.setRoutes({ 'GET /broker/connections': respondWithError(401, 'unauthorized', 'Sign in.') });
+
+  act(() => getLatestSocket().emit('disconnect', 'io server disconnect'));
+
+  expect(
+    await screen.findByText('You were signed out. Sign in again to continue.'),
+  ).toBeOnTheScreen();
+});
+
+test('signing out deletes the stored token', async () => {
+  const { services } = renderApp();
+  await screen.findByRole('tab', { name: 'Today' });
+
+  await act(async () => useSessionStore.getState().endSession());
+
+  expect(await services.tokenStorage.readToken()).toBeNull();
+});
+
+test('signing out erases the persisted cache', async () => {
+  renderApp({ launchUrl: 'sayso://verify-email' });
+  await screen.findByText('Email verified');
+  await advanceTime(2_000);
+  expect(deviceStorage.getItem('query-cache')).toContain('maya@example.com');
+
+  act(() => useSessionStore.getState().endSession());
+  await advanceTime(2_000);
+
+  expect(deviceStorage.getItem('query-cache') ?? '').not.toContain('maya@example.com');
+});
+
+test('Retry recovers from a render error', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { api } = renderApp({
+    launchUrl: 'sayso://connect?mode=live',
+    routes: { 'GET /me': createUser({ capabilities: null }) },
+  });
+  await screen.findByText('Something went wrong');
+  api.setRoutes({ 'GET /me': createUser() });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+});
