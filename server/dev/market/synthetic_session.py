@@ -78,12 +78,12 @@ TREND_PER_SESSION = 0.0005
 
 # Each day still has its setup when a holiday removes any other day.
 CYCLE = (
-    CycleDay(-0.50, open_depth=0.30, close_depth=0.44, volume_multiple=2.7),  # opening volume
-    CycleDay(-0.44, open_depth=0.50, close_depth=0.48, volume_multiple=2.2),  # opening volume
-    CycleDay(-0.24, open_depth=0.18, close_depth=0.48, volume_multiple=1.0),  # gap up
-    CycleDay(-0.04, open_depth=0.18, close_depth=0.20, volume_multiple=1.0),  # gap up
-    CycleDay(0.00, open_depth=0.50, close_depth=0.48, volume_multiple=1.0),  # 20-day high
-    CycleDay(0.00, open_depth=0.55, close_depth=0.44, volume_multiple=1.0),  # 20-day high
+    CycleDay(-0.50, open_depth=0.30, close_depth=0.36, volume_multiple=2.7),  # opening volume
+    CycleDay(-0.44, open_depth=0.50, close_depth=0.40, volume_multiple=2.2),  # opening volume
+    CycleDay(-0.24, open_depth=0.18, close_depth=0.40, volume_multiple=1.0),  # gap up
+    CycleDay(-0.04, open_depth=0.18, close_depth=0.32, volume_multiple=1.0),  # gap up
+    CycleDay(0.00, open_depth=0.50, close_depth=0.34, volume_multiple=1.0),  # 20-day high
+    CycleDay(0.00, open_depth=0.55, close_depth=0.34, volume_multiple=1.0),  # 20-day high
 )
 
 SESSION_MINUTES = 390
@@ -110,7 +110,7 @@ def generate_session(symbol: str, session_date: date) -> SyntheticSession:
     log_level = TREND_PER_SESSION * session_index + day.high_level * listing.volatility
     peak_price = listing.price * float(np.exp(log_level))
     max_wick = MAX_WICK * listing.volatility
-    volume_noise = generator.uniform(0.8, 1.2, SESSION_MINUTES)
+    volume_noise = generator.uniform(0.85, 1.15, SESSION_MINUTES)
     typical_volumes = MINUTE_DOLLAR_VOLUME / listing.price * ACTIVITY
     return SyntheticSession(
         path=peak_price * np.exp(-_generate_depths(generator, day) * listing.volatility),
