@@ -11,6 +11,11 @@ class PriceUnavailableError(ServiceUnavailableError):
     message = "There’s no reliable price right now. Nothing was sent; try again."
 
 
+class InsufficientCashError(ConflictError):
+    code = "insufficient_cash"
+    message = "Your account doesn’t have enough cash for this buy. Sayso never borrows."
+
+
 class MarketClosedError(ConflictError):
     code = "market_closed"
     message = "A stop can be raised only while the market is open."

@@ -69,6 +69,7 @@ class Order(Base):
     # Whether reconciliation still reads the order.
     is_tracked: Mapped[bool] = mapped_column(default=True)
     cancel_requested_at: Mapped[datetime | None]
+    resent_at: Mapped[datetime | None]
     # The first of an unbroken series of lookups that returned 404.
     missing_since: Mapped[datetime | None]
     # A stop that kept its pre-split price.
@@ -153,3 +154,9 @@ class Position(Base):
     @property
     def is_open(self) -> bool:
         return self.state is PositionState.OPEN
+
+    @property
+    def can_cancel_close(self) -> bool:
+        """The user can take back their own close until its sale has begun."""
+        is_user_close = self.is_open and self.close_reason is ExitReason.CLOSED_BY_USER
+        return is_user_close and self.protection_state is not ProtectionState.CLOSING

@@ -19,6 +19,20 @@ def get_user_position(session: Session, user_id: uuid.UUID, position_id: uuid.UU
     return position
 
 
+def list_open_positions(session: Session, user_id: uuid.UUID) -> list[Position]:
+    """Return the open positions of both modes, newest first."""
+    statement = select(Position).where(Position.user_id == user_id, IS_OPEN_POSITION)
+    return list(session.scalars(statement.order_by(Position.opened_at.desc(), Position.symbol)))
+
+
+def list_connected_ids(session: Session, user_id: uuid.UUID) -> list[uuid.UUID]:
+    """Return the ids of the user's connections through which orders can be sent."""
+    statement = select(BrokerConnection.id).where(
+        BrokerConnection.user_id == user_id, BrokerConnection.status == ConnectionStatus.CONNECTED
+    )
+    return list(session.scalars(statement))
+
+
 def find_entry_order(session: Session, signal_id: uuid.UUID) -> Order | None:
     return session.scalar(
         select(Order).where(Order.signal_id == signal_id, Order.role == OrderRole.ENTRY)

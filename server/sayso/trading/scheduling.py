@@ -77,5 +77,7 @@ def set_next_reconcile_at(
 def enqueue_reconciliation(
     session: Session, connection_id: uuid.UUID, delay_seconds: float = 0
 ) -> None:
-    call = TaskCall(RECONCILE_IF_DUE_TASK_NAME, {"connection_id": str(connection_id)}, delay_seconds)
+    call = TaskCall(
+        RECONCILE_IF_DUE_TASK_NAME, {"connection_id": str(connection_id)}, delay_seconds
+    )
     enqueue_after_commit(session, call)

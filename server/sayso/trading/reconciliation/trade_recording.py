@@ -1,0 +1,79 @@
+"""Records one pass's reading of a trade, in the order that keeps its units consistent."""
+
+from sqlalchemy.orm import Session
+from sqlalchemy.orm.attributes import flag_modified
+
+from sayso.core.clock import get_new_york_date
+from sayso.market_data.calendar import MarketStatus
+from sayso.market_data.types import Split
+from sayso.trading.announcements import announce_position_update
+from sayso.trading.models import Position
+from sayso.trading.reconciliation.holdings import count_held_shares
+from sayso.trading.reconciliation.order_recording import record_order_reading
+from sayso.trading.reconciliation.protection_recording import (
+    record_stop_confirmation,
+    record_stop_raise,
+    update_protection_state,
+)
+from sayso.trading.reconciliation.reading import TradeReading
+from sayso.trading.reconciliation.split_recording import mark_obsolete_stops, record_split
+from sayso.trading.reconciliation.splits import (
+    find_split_evidence,
+    find_unapplied_split,
+    has_brokerage_applied_split,
+)
+
+
+def record_trade_reading(session: Session, reading: TradeReading, market: MarketStatus) -> None:
+    trade, position = reading.trade, reading.trade.open_position
+    # Fills after a split are in post-split shares, so the split is recorded before them.
+    split = find_split_to_record(position, reading) if position else None
+    if position and split:
+        record_split(session, position, split, market.at)
+    for order_reading in reading.sells:
+        record_order_reading(session, trade, order_reading, market)
+    if position is None or not position.is_open:
+        return
+
+    if split:
+        mark_obsolete_stops(trade, position)
+    record_holding(session, position, reading, market)
+    # Prices from after an unrecorded split do not compare with the position's own.
+    if not find_split_evidence(position, reading.holding, reading.corporate_actions, market):
+        record_last_price(position, reading, market)
+        record_stop_raise(session, trade, position, market.at)
+    if trade.working_stop:
+        record_stop_confirmation(session, position, market.at)
+    update_protection_state(session, trade, market.at)
+
+
+def find_split_to_record(position: Position, reading: TradeReading) -> Split | None:
+    split = find_unapplied_split(position, reading.corporate_actions)
+    sale_dates = [
+        get_new_york_date(report.filled_at)
+        for sell in reading.sells
+        for report in (sell.report, *sell.replacements)
+        if report and report.filled_at
+    ]
+    if split and has_brokerage_applied_split(position, split, reading.holding, sale_dates):
+        return split
+    return None
+
+
+def record_holding(
+    session: Session, position: Position, reading: TradeReading, market: MarketStatus
+) -> None:
+    holding = reading.holding
+    has_shortfall = count_held_shares(holding) < position.qty
+    position.shortfall_since = (position.shortfall_since or market.at) if has_shortfall else None
+    if holding and (holding.symbol, holding.asset_id) != (position.symbol, position.asset_id):
+        position.symbol, position.asset_id = holding.symbol, holding.asset_id
+        announce_position_update(session, position, market.at)
+
+
+def record_last_price(position: Position, reading: TradeReading, market: MarketStatus) -> None:
+    if reading.holding and reading.holding.current_price:
+        position.last_price = reading.holding.current_price
+        position.last_price_at = market.at
+        # With the same columns modified on every position, one statement updates them all.
+        flag_modified(position, "last_price")
