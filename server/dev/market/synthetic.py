@@ -7,7 +7,7 @@ above that high.
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime
 from functools import lru_cache
 
 import numpy as np
@@ -17,8 +17,9 @@ from dev.market.synthetic_session import (
     SESSION_MINUTES,
     generate_session,
 )
+from sayso.core.clock import get_new_york_date, get_new_york_midnight
 from sayso.engine import MARKET_SYMBOL, OPENING_RANGE_MINUTES
-from sayso.engine.bars import EXCHANGE_TIME_ZONE, ONE_MINUTE, FloatArray, get_session_date
+from sayso.engine.bars import ONE_MINUTE, FloatArray
 from sayso.engine.context import REGULAR_OPEN
 from sayso.market_data.types import Bar
 
@@ -42,7 +43,7 @@ class BreakoutScript:
 
     @property
     def session_date(self) -> date:
-        return get_session_date(self.scan_at)
+        return get_new_york_date(self.scan_at)
 
     @property
     def bar_index(self) -> int:
@@ -65,7 +66,7 @@ def generate_minute_bars(
 def generate_daily_bar(symbol: str, session_date: date) -> Bar:
     """The unscripted day, so that one day's scripts never change another day's setups."""
     opens, highs, lows, closes, volumes = _compute_ohlcv(symbol, session_date, None).tolist()
-    midnight = datetime.combine(session_date, time.min, EXCHANGE_TIME_ZONE).astimezone(UTC)
+    midnight = get_new_york_midnight(session_date)
     return Bar(midnight, opens[0], max(highs), min(lows), closes[-1], sum(volumes))
 
 

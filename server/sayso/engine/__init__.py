@@ -1,6 +1,6 @@
 """The signal engine: arrays in, candidates out. It uses no database, network or clock."""
 
-from sayso.engine.bars import Bar, BarLike, SessionBars, build_session_bars
+from sayso.engine.bars import BarLike, SessionBars, build_session_bars
 from sayso.engine.candidate import EngineCandidate, Factor
 from sayso.engine.context import (
     DAILY_HISTORY_SESSION_COUNT,
@@ -29,7 +29,6 @@ __all__ = [
     "MARKET_SYMBOL",
     "OPENING_HISTORY_SESSION_COUNT",
     "OPENING_RANGE_MINUTES",
-    "Bar",
     "BarLike",
     "ConfidenceModel",
     "DailyContext",

@@ -2,9 +2,8 @@
 
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
-from typing import NamedTuple, Protocol, SupportsFloat
-from zoneinfo import ZoneInfo
+from datetime import datetime, timedelta
+from typing import Protocol, SupportsFloat
 
 import numpy as np
 from numpy.typing import NDArray
@@ -13,7 +12,6 @@ FloatArray = NDArray[np.float64]
 IntArray = NDArray[np.int64]
 BoolArray = NDArray[np.bool_]
 
-EXCHANGE_TIME_ZONE = ZoneInfo("America/New_York")
 ONE_MINUTE = timedelta(minutes=1)
 
 
@@ -32,15 +30,6 @@ class BarLike(Protocol):
     def close(self) -> SupportsFloat: ...
     @property
     def volume(self) -> SupportsFloat: ...
-
-
-class Bar(NamedTuple):
-    starts_at: datetime
-    open: float
-    high: float
-    low: float
-    close: float
-    volume: int
 
 
 BarsBySymbol = Mapping[str, Sequence[BarLike]]
@@ -83,10 +72,6 @@ class SessionBars:
 
     def get_bar_end(self, column: int) -> datetime:
         return self.opens_at + (column + 1) * ONE_MINUTE
-
-
-def get_session_date(timestamp: datetime) -> date:
-    return timestamp.astimezone(EXCHANGE_TIME_ZONE).date()
 
 
 def build_bar_matrix(

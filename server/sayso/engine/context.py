@@ -6,6 +6,7 @@ from datetime import date, datetime, time
 
 import numpy as np
 
+from sayso.core.clock import NEW_YORK, get_new_york_date
 from sayso.engine.arrays import (
     compute_row_maximum,
     compute_row_mean,
@@ -14,7 +15,6 @@ from sayso.engine.arrays import (
     get_previous_present,
 )
 from sayso.engine.bars import (
-    EXCHANGE_TIME_ZONE,
     ONE_MINUTE,
     BarMatrix,
     BarsBySymbol,
@@ -22,14 +22,13 @@ from sayso.engine.bars import (
     FloatArray,
     build_bar_matrix,
     build_session_bars,
-    get_session_date,
 )
 from sayso.engine.quality import drop_invalid_bars, is_split_sized_gap
 
 DAILY_HISTORY_SESSION_COUNT = 50
 OPENING_HISTORY_SESSION_COUNT = 10
 OPENING_RANGE_MINUTES = 15
-REGULAR_OPEN = time(9, 30, tzinfo=EXCHANGE_TIME_ZONE)
+REGULAR_OPEN = time(9, 30, tzinfo=NEW_YORK)
 
 ATR_SESSION_COUNT = 14
 MONTH_SESSION_COUNT = 20
@@ -106,7 +105,7 @@ def build_daily_context(
     """
     columns = {session_date: index for index, session_date in enumerate(previous_session_dates)}
     daily = build_bar_matrix(
-        symbols, daily_bars, len(columns), lambda start: columns.get(get_session_date(start), -1)
+        symbols, daily_bars, len(columns), lambda start: columns.get(get_new_york_date(start), -1)
     )
     opening_dates = previous_session_dates[-OPENING_HISTORY_SESSION_COUNT:]
     opening_volumes = np.empty((len(symbols), len(opening_dates)))

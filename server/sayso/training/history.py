@@ -10,8 +10,9 @@ import numpy as np
 import pandas as pd
 from tqdm import tqdm
 
+from sayso.core.clock import NEW_YORK
 from sayso.engine.arrays import compute_row_maximum, get_first_present
-from sayso.engine.bars import EXCHANGE_TIME_ZONE, ONE_MINUTE, BarMatrix, FloatArray, SessionBars
+from sayso.engine.bars import ONE_MINUTE, BarMatrix, FloatArray, SessionBars
 from sayso.engine.context import (
     REGULAR_OPEN,
     DailyContext,
@@ -19,14 +20,11 @@ from sayso.engine.context import (
     compute_opening_volume,
 )
 from sayso.engine.quality import drop_invalid_bars
+from sayso.training.errors import HistoryError
 
 FULL_SESSION_MINUTES = 390
 HALF_SESSION_MINUTES = 210
 BAR_FIELDS = ["open", "high", "low", "close", "volume"]
-
-
-class HistoryError(Exception):
-    """The recorded bars are unreadable, or too few for the requested work."""
 
 
 @dataclass(frozen=True)
@@ -91,7 +89,7 @@ def _read_bars(path: Path) -> pd.DataFrame:
     except (KeyError, OSError, ValueError) as error:
         columns = ", ".join(["timestamp", *BAR_FIELDS])
         raise HistoryError(f"{path} is not a Parquet file with the columns {columns}") from error
-    local_starts = starts.dt.tz_convert(EXCHANGE_TIME_ZONE).dt.tz_localize(None)
+    local_starts = starts.dt.tz_convert(NEW_YORK).dt.tz_localize(None)
     day = local_starts.dt.normalize()
     opens_at = day + pd.Timedelta(hours=REGULAR_OPEN.hour, minutes=REGULAR_OPEN.minute)
     bars = bars.assign(day=day, minute=(local_starts - opens_at) // ONE_MINUTE)

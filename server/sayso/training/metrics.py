@@ -1,13 +1,14 @@
 """The figures that both the backtest and the walk-forward evaluation report."""
 
 from dataclasses import dataclass
+from datetime import date
 
 import numpy as np
 import pandas as pd
 from sklearn.metrics import brier_score_loss, roc_auc_score
 
 from sayso.engine.bars import BoolArray, FloatArray
-from sayso.training.history import HistoryError
+from sayso.training.errors import HistoryError
 
 CALIBRATION_BIN_COUNT = 10
 RESAMPLE_COUNT = 2000
@@ -24,6 +25,14 @@ class Evaluation:
     candidates: pd.DataFrame
     proposals: pd.DataFrame
     random_entries: pd.DataFrame
+
+    @property
+    def first_date(self) -> date:
+        return pd.Timestamp(self.candidates["session_date"].min()).date()
+
+    @property
+    def last_date(self) -> date:
+        return pd.Timestamp(self.candidates["session_date"].max()).date()
 
 
 @dataclass(frozen=True)

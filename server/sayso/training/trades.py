@@ -5,7 +5,7 @@ import math
 import numpy as np
 import pandas as pd
 
-from sayso.engine.bars import ONE_MINUTE
+from sayso.engine.bars import ONE_MINUTE, FloatArray
 from sayso.engine.context import OPENING_RANGE_MINUTES
 from sayso.engine.features import compute_stop_price
 from sayso.engine.outcome import (
@@ -66,7 +66,7 @@ def simulate_random_entries(
     return pd.DataFrame({"session_date": session_date, "net_r": np.array(net_r)}).dropna()
 
 
-def _has_unadjusted_split(price_ratios: np.ndarray) -> bool:
+def _has_unadjusted_split(price_ratios: FloatArray) -> bool:
     """True for a jump by a whole factor. Other large gaps are real results, and they count."""
     factors = np.maximum(price_ratios, 1 / price_ratios)
     whole_factors = np.round(factors)

@@ -7,8 +7,9 @@ from pathlib import Path
 
 from sayso.engine.model import ConfidenceModel, save_model
 from sayso.training.dataset import build_dataset, get_candidates, merge_datasets
+from sayso.training.errors import HistoryError
 from sayso.training.fitting import fit_model
-from sayso.training.history import HistoryError, MarketHistory
+from sayso.training.history import MarketHistory
 from sayso.training.metrics import Metrics, compute_metrics
 from sayso.training.null_control import randomize_direction
 from sayso.training.walk_forward import evaluate_walk_forward

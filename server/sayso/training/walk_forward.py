@@ -7,8 +7,8 @@ from tqdm import tqdm
 
 from sayso.engine.selection import select_symbols
 from sayso.training.dataset import Dataset, get_candidates, get_feature_table
+from sayso.training.errors import HistoryError
 from sayso.training.fitting import PURGE_INTERVAL, fit_model
-from sayso.training.history import HistoryError
 from sayso.training.metrics import Evaluation
 
 MIN_TRAINING_CANDIDATE_COUNT = 500

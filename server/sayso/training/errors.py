@@ -1,0 +1,2 @@
+class HistoryError(Exception):
+    """The recorded bars are unreadable, or too few for the requested work."""
