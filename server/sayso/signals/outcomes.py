@@ -17,6 +17,7 @@ from sayso.market_data.calendar import list_trading_sessions
 from sayso.market_data.corporate_actions import get_corporate_actions
 from sayso.market_data.types import Bar, Split, Timeframe, TradingDay
 from sayso.signals.models import Candidate, CandidateOutcome
+from sayso.signals.records import invalidate_engine_record
 
 # An outcome is final, so it waits for bar corrections and for a feed that is 15 minutes behind.
 SETTLEMENT_DELAY = timedelta(minutes=20)
@@ -136,3 +137,5 @@ def apply_bars(
                 **(vars(progress.outcome) if progress.outcome else {}),
             )
         )
+    if progress.outcome:
+        invalidate_engine_record(runtime)

@@ -1,20 +1,25 @@
 """Aggregates of hypothetical outcomes. A win is a net R above 0."""
 
 import uuid
+from collections import defaultdict
 from dataclasses import dataclass
+from datetime import timedelta
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import ColumnElement, case, func, select
-from sqlalchemy.dialects.postgresql import array
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Integer, cast, func, select
 from sqlalchemy.orm import Session
 
+from sayso.core.runtime import Runtime
 from sayso.engine import Setup
 from sayso.signals.models import CandidateOutcome, Signal, SignalState
 
 # A rate from fewer results is mostly chance, so none is reported.
 MIN_SAMPLE_SIZE = 30
-CONFIDENCE_BIN_EDGES = (0.0, 0.40, 0.45, 0.50, 0.55, 1.0)
+
+ENGINE_RECORD_CACHE_KEY = "engine_record"
+ENGINE_RECORD_CACHE_LIFETIME = timedelta(minutes=15)
 
 
 class DecisionGroup(StrEnum):
@@ -23,75 +28,98 @@ class DecisionGroup(StrEnum):
     EXPIRED = "expired"
 
 
+DECISION_GROUP_BY_STATE = {
+    SignalState.APPROVED: DecisionGroup.APPROVED,
+    SignalState.FILLED: DecisionGroup.APPROVED,
+    SignalState.REJECTED: DecisionGroup.APPROVED,
+    SignalState.SKIPPED: DecisionGroup.SKIPPED,
+    SignalState.EXPIRED: DecisionGroup.EXPIRED,
+}
+
+
 @dataclass(frozen=True)
 class OutcomeTotals:
     sample_size: int = 0
     win_count: int = 0
     total_net_r: float = 0
-    total_confidence: float = 0
+
+    def __add__(self, other: "OutcomeTotals") -> "OutcomeTotals":
+        return OutcomeTotals(
+            self.sample_size + other.sample_size,
+            self.win_count + other.win_count,
+            self.total_net_r + other.total_net_r,
+        )
 
     @property
     def win_rate(self) -> float | None:
-        return self._compute_mean(self.win_count)
+        return self.compute_mean(self.win_count)
 
     @property
     def mean_net_r(self) -> float | None:
-        return self._compute_mean(self.total_net_r)
+        return self.compute_mean(self.total_net_r)
 
-    @property
-    def mean_confidence(self) -> float | None:
-        return self._compute_mean(self.total_confidence)
-
-    def _compute_mean(self, total: float) -> float | None:
+    def compute_mean(self, total: float) -> float | None:
         return round(total / self.sample_size, 4) if self.sample_size >= MIN_SAMPLE_SIZE else None
 
+
+@dataclass(frozen=True)
+class EngineRecord:
+    """The outcomes of all candidates that the scan selected."""
+
+    totals_by_setup: dict[Setup, OutcomeTotals]
+    # By whole percent, as the confidence was shown to users.
+    totals_by_confidence_percent: dict[int, OutcomeTotals]
+
+
+ENGINE_RECORD_ADAPTER = TypeAdapter(EngineRecord)
 
 TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
     func.count(),
     func.count().filter(CandidateOutcome.net_r > 0),
     func.sum(CandidateOutcome.net_r),
-    func.sum(CandidateOutcome.confidence),
 )
 HAS_ENDED = CandidateOutcome.net_r.is_not(None)
 
 
-def load_setup_totals(session: Session) -> dict[Setup, OutcomeTotals]:
-    rows = session.execute(
-        select(CandidateOutcome.setup, *TOTAL_COLUMNS)
-        .where(HAS_ENDED, ~CandidateOutcome.is_recheck)
-        .group_by(CandidateOutcome.setup)
-    )
-    totals_by_setup = {setup: OutcomeTotals(*totals) for setup, *totals in rows}
-    return dict.fromkeys(Setup, OutcomeTotals()) | totals_by_setup
+def load_engine_record(runtime: Runtime, session: Session) -> EngineRecord:
+    """Every signal shows this record, and it is the same for all users, so it is cached."""
+    if cached_json := runtime.redis.get(ENGINE_RECORD_CACHE_KEY):
+        return ENGINE_RECORD_ADAPTER.validate_json(cached_json)
+    record = compute_engine_record(session)
+    record_json = ENGINE_RECORD_ADAPTER.dump_json(record)
+    runtime.redis.set(ENGINE_RECORD_CACHE_KEY, record_json, ex=ENGINE_RECORD_CACHE_LIFETIME)
+    return record
 
 
-def load_confidence_totals(session: Session) -> list[OutcomeTotals]:
-    """Return the totals of each interval between CONFIDENCE_BIN_EDGES."""
-    inner_edges = CONFIDENCE_BIN_EDGES[1:-1]
-    bin_index = func.width_bucket(CandidateOutcome.confidence, array(inner_edges))
+def invalidate_engine_record(runtime: Runtime) -> None:
+    runtime.redis.delete(ENGINE_RECORD_CACHE_KEY)
+
+
+def compute_engine_record(session: Session) -> EngineRecord:
+    confidence_percent = cast(CandidateOutcome.confidence * 100, Integer)
     rows = session.execute(
-        select(bin_index, *TOTAL_COLUMNS)
+        select(CandidateOutcome.setup, confidence_percent, *TOTAL_COLUMNS)
         .where(HAS_ENDED, ~CandidateOutcome.is_recheck)
-        .group_by(bin_index)
+        .group_by(CandidateOutcome.setup, confidence_percent)
     )
-    totals_by_index = {index: OutcomeTotals(*totals) for index, *totals in rows}
-    return [totals_by_index.get(index, OutcomeTotals()) for index in range(len(inner_edges) + 1)]
+    totals_by_setup = dict.fromkeys(Setup, OutcomeTotals())
+    totals_by_percent: defaultdict[int, OutcomeTotals] = defaultdict(OutcomeTotals)
+    for setup, percent, *totals in rows:
+        totals_by_setup[setup] += OutcomeTotals(*totals)
+        totals_by_percent[percent] += OutcomeTotals(*totals)
+    return EngineRecord(totals_by_setup, dict(totals_by_percent))
 
 
 def load_decision_totals(
     session: Session, user_id: uuid.UUID
 ) -> dict[DecisionGroup, OutcomeTotals]:
-    # FILLED and REJECTED follow an approval.
-    group = case(
-        (Signal.state == SignalState.SKIPPED, DecisionGroup.SKIPPED.value),
-        (Signal.state == SignalState.EXPIRED, DecisionGroup.EXPIRED.value),
-        else_=DecisionGroup.APPROVED.value,
-    )
     rows = session.execute(
-        select(group, *TOTAL_COLUMNS)
+        select(Signal.state, *TOTAL_COLUMNS)
         .join_from(Signal, CandidateOutcome, CandidateOutcome.candidate_id == Signal.candidate_id)
         .where(Signal.user_id == user_id, Signal.state != SignalState.PENDING, HAS_ENDED)
-        .group_by(group)
+        .group_by(Signal.state)
     )
-    totals_by_group = {DecisionGroup(name): OutcomeTotals(*totals) for name, *totals in rows}
-    return dict.fromkeys(DecisionGroup, OutcomeTotals()) | totals_by_group
+    totals_by_group = dict.fromkeys(DecisionGroup, OutcomeTotals())
+    for state, *totals in rows:
+        totals_by_group[DECISION_GROUP_BY_STATE[state]] += OutcomeTotals(*totals)
+    return totals_by_group

@@ -9,6 +9,7 @@ from sayso.market_data.provider import MarketDataError
 from sayso.market_data.types import Bar
 from sayso.signals.candidates import build_open_outcome
 from sayso.signals.outcomes import follow_outcomes
+from sayso.signals.records import load_engine_record
 from tests.factories.signals import create_candidate
 
 
@@ -105,3 +106,12 @@ def test_symbol_that_never_trades_is_abandoned_without_a_result(bars, follow_unt
     outcome = follow_until(19, 12, 0)
 
     assert (outcome.next_bar_at, outcome.net_r) == (None, None)
+
+
+def test_new_outcome_replaces_the_cached_record(runtime, session, bars, follow_until):
+    load_engine_record(runtime, session)
+    bars.append(build_bar(12, 11, 0, 97, low=95))
+
+    follow_until(12, 12, 0)
+
+    assert load_engine_record(runtime, session).totals_by_setup["opening_volume"].sample_size == 1

@@ -18,7 +18,7 @@ from sayso.scanning.check_again import can_check_again
 from sayso.signals.errors import QuantityTooLargeError
 from sayso.signals.models import Candidate, Signal, SignalState
 from sayso.signals.queries import get_user_signal, list_signals_of_day
-from sayso.signals.records import load_setup_totals
+from sayso.signals.records import load_engine_record
 from sayso.signals.withdrawal import TIMEOUT_REASON
 from sayso.trading.enums import OrderRole, OrderStatus
 from sayso.trading.limits.trader_state import TraderState, load_trader_state
@@ -72,7 +72,7 @@ def describe_signals(
     qty: int | None = None,
 ) -> list[SignalResponse]:
     links_by_signal_id = load_links(session, signals)
-    setup_totals = load_setup_totals(session)
+    setup_totals = load_engine_record(runtime, session).totals_by_setup
     last_prices = get_cached_prices(runtime, [signal.symbol for signal in signals])
     responses = []
     for signal in signals:

@@ -1,3 +1,5 @@
+from typing import Literal
+
 from pydantic import Field
 
 from sayso.core.schemas import Money, ResponseSchema
@@ -31,16 +33,32 @@ class SetupRecord(ResponseSchema):
     record: HypotheticalRecord
 
 
+class RateInterval(ResponseSchema):
+    low: float
+    high: float
+
+
 class CalibrationBin(ResponseSchema):
-    """The proposals with a confidence from `minConfidence` to below `maxConfidence`."""
+    """The proposals with a stated confidence from `minConfidence` to `maxConfidence`."""
 
     min_confidence: float
     max_confidence: float
     mean_confidence: float | None = Field(description="Null with too little history.")
-    win_rate_margin: float | None = Field(
-        description="Half the width of the win rate's 95% interval. Null with too little history."
+    win_rate_interval: RateInterval | None = Field(
+        description="The 95% interval. Null with too little history."
     )
     record: HypotheticalRecord
+
+
+class BacktestRecord(ResponseSchema):
+    """The engine's walk-forward results on past bars."""
+
+    source: Literal["backtest"] = "backtest"
+    sample_size: int
+    win_rate: float
+    mean_net_r: float
+    random_entry_mean_net_r: float
+    beats_random_entries: bool = Field(description="The excess R's interval lies above 0.")
 
 
 class TrackRecord(ResponseSchema):
@@ -50,3 +68,4 @@ class TrackRecord(ResponseSchema):
     decisions: list[DecisionRecord] = Field(description="The proposals that this user received.")
     setups: list[SetupRecord] = Field(description="All candidates that the scan selected.")
     calibration: list[CalibrationBin] = Field(description="All candidates that the scan selected.")
+    backtest: BacktestRecord

@@ -34,3 +34,7 @@ class BlockedError(ConflictError):
     def __init__(self, block: Block) -> None:
         super().__init__(block.message)
         self.code = block.code
+
+    @classmethod
+    def list_codes(cls) -> set[str]:
+        return {code.value for code in BlockCode}
