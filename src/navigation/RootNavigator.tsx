@@ -7,7 +7,9 @@ import { DisclosureScreen } from '@/features/onboarding/DisclosureScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { PlansScreen } from '@/features/plans/PlansScreen';
 import { SeasonScreen } from '@/features/season/SeasonScreen';
+import { PositionDetailScreen } from '@/features/positions/PositionDetailScreen';
 import { SignalDetailScreen } from '@/features/signals/SignalDetailScreen';
+import { EventDetailScreen } from '@/features/trades/EventDetailScreen';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { useSessionStore } from '@/stores/session-store';
 
@@ -34,6 +36,7 @@ const connectScreen = (
 const detailScreens = (
   <>
     <Stack.Screen name="SignalDetail" component={SignalDetailScreen} />
+    <Stack.Screen name="EventDetail" component={EventDetailScreen} />
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} />
     <Stack.Screen name="Season" component={SeasonScreen} />

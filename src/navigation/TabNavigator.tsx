@@ -4,9 +4,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName, TabBar } from '@/components';
+import { PositionsScreen } from '@/features/positions/PositionsScreen';
 import { SignalsScreen } from '@/features/signals/SignalsScreen';
 import { usePendingSignals } from '@/features/signals/use-pending-signals';
 import { TodayScreen } from '@/features/today/TodayScreen';
+import { TradesScreen } from '@/features/trades/TradesScreen';
 import { tabText } from '@/i18n/navigation';
 
 import type { TabParamList } from './routes';
@@ -35,7 +37,7 @@ export function TabNavigator() {
       />
       <Tab.Screen
         name="Positions"
-        component={UnregisteredTab}
+        component={PositionsScreen}
         options={createTabOptions(tabText.positions, 'pie-chart')}
       />
       <Tab.Screen
@@ -48,7 +50,7 @@ export function TabNavigator() {
       />
       <Tab.Screen
         name="Trades"
-        component={UnregisteredTab}
+        component={TradesScreen}
         options={createTabOptions(tabText.trades, 'list')}
       />
     </Tab.Navigator>

@@ -9,6 +9,7 @@ from dev.market.replay_source import ReplaySource
 from dev.market.synthetic_source import SyntheticSource
 from sayso.core.runtime import Runtime
 from sayso.core.task_queue import TaskCall
+from sayso.engine.selection import MAX_PROPOSALS_PER_DAY
 from sayso.market_data.types import TradingDay
 from sayso.scanning.scan import run_scan
 from sayso.signals.universe import get_scan_symbols
@@ -99,11 +100,11 @@ class MarketDriver:
 
     def scan_scripted_breakout(self, source: SyntheticSource) -> str | None:
         self.skip_to_proposal_hours()
-        session = source.get_unfinished_session(self.clock.get_time())
-        if not source.list_unscripted_symbols(session.date):
+        if len(source.list_scripted_symbols(self.clock.get_time())) >= MAX_PROPOSALS_PER_DAY:
             self.start_next_session()
         scan_time = self.get_next_minute()
         with self.runtime.session_factory() as database_session:
+            # A held symbol is not proposed to its holder.
             source.script_breakout(scan_time, list_held_symbols(database_session))
         return self.scan_at(scan_time)
 

@@ -38,15 +38,14 @@ class SyntheticSource(SessionSource):
             return None
         return generate_daily_bar(symbol, session_date)
 
-    def list_unscripted_symbols(self, session_date: date) -> list[str]:
-        scripted_symbols = {
-            script.symbol for script in self._scripts if script.session_date == session_date
-        }
-        return [symbol for symbol in SCRIPTABLE_SYMBOLS if symbol not in scripted_symbols]
+    def list_scripted_symbols(self, at: datetime) -> set[str]:
+        session_date = get_new_york_date(at)
+        return {script.symbol for script in self._scripts if script.session_date == session_date}
 
-    def script_breakout(self, scan_at: datetime, held_symbols: Collection[str]) -> None:
-        """Prefer a symbol that no account holds, since a held one is not proposed."""
-        symbols = self.list_unscripted_symbols(get_new_york_date(scan_at))
-        symbol = min(symbols, key=lambda symbol: symbol in held_symbols)
+    def script_breakout(self, scan_at: datetime, avoided_symbols: Collection[str]) -> None:
+        """Use one of `avoided_symbols` only when every other symbol has broken out today."""
+        scripted_symbols = self.list_scripted_symbols(scan_at)
+        symbols = [symbol for symbol in SCRIPTABLE_SYMBOLS if symbol not in scripted_symbols]
+        symbol = min(symbols, key=lambda symbol: symbol in avoided_symbols)
         self._scripts.append(BreakoutScript(symbol, scan_at))
         self._scripts_path.write_bytes(SCRIPT_LIST.dump_json(self._scripts))

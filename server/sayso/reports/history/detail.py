@@ -42,8 +42,6 @@ def load_event_signal(session: Session, signal_id: uuid.UUID) -> EventSignal:
         symbol=signal.symbol,
         company_name=get_company_name(signal.symbol),
         setup_name=Setup(candidate.setup).display_name,
-        state=signal.state,
-        qty=signal.qty,
         entry_price=signal.entry_price,
         stop_price=signal.stop_price,
         confidence=candidate.confidence,

@@ -5,7 +5,6 @@ from enum import StrEnum
 from sayso.core.schemas import Money, ResponseSchema
 from sayso.core.trading_mode import TradingMode
 from sayso.event_log.models import LogEventKind, LogEventType
-from sayso.signals.models import SignalState
 
 
 class EventFilter(StrEnum):
@@ -38,8 +37,6 @@ class EventSignal(ResponseSchema):
     symbol: str
     company_name: str
     setup_name: str
-    state: SignalState
-    qty: int
     entry_price: Money
     stop_price: Money
     confidence: float

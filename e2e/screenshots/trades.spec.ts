@@ -1,0 +1,64 @@
+import { apiUrl } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+
+test('empty log', async ({ page, app, user, captureScreen }) => {
+  await app.launchAs(user, '/trades');
+  await expect(page.getByText('Nothing logged yet.')).toBeVisible();
+  await captureScreen('trades-empty');
+  await app.tapButton('Export history');
+  await captureScreen('trades-export-locked');
+  await app.tapButton('Not now');
+  await app.tapButton('Date range');
+  await captureScreen('trades-date-range');
+  await page.getByText('Choose dates').click();
+  await captureScreen('trades-calendar');
+});
+
+for (const [name, path] of [
+  ['trades', '/trades'],
+  ['event-detail', '/events/1'],
+]) {
+  test(`${name} loading and error`, async ({ page, app, user, captureScreen }) => {
+    const eventUrls = (url) => url.href.startsWith(`${apiUrl}/events`);
+    await page.route(eventUrls, () => {});
+    await app.launchAs(user, path);
+    await expect(page.getByTestId('skeleton').last()).toBeVisible();
+    await captureScreen(`${name}-loading`);
+    await page.route(eventUrls, (route) => route.abort());
+    await page.reload();
+    await expect(app.getButton('Retry')).toBeVisible();
+    await captureScreen(`${name}-error`);
+  });
+}
+
+test('a finished trade', async ({ page, context, app, user, control, captureScreen }) => {
+  await user.connectBrokerage();
+  const { symbol } = await user.openPosition();
+  await control.advanceClock('next_open');
+  const skippedSignal = await user.waitForProposal(await control.scriptBreakout());
+  await user.callApi('POST', `/signals/${skippedSignal.id}/skip`);
+  await control.fireStop(symbol);
+  await app.launchAs(user, '/trades');
+  const exitRow = page.getByTestId('event-row').filter({ hasText: 'Sold' });
+  await expect(exitRow).toBeVisible();
+  await captureScreen('trades');
+
+  await context.setOffline(true);
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  await captureScreen('trades-offline');
+  await context.setOffline(false);
+
+  await app.tapButton('Date range');
+  await page.getByText('Last 7 days').click();
+  await expect(exitRow).toBeVisible();
+  await captureScreen('trades-filtered');
+
+  await exitRow.click();
+  await expect(page.getByTestId('event-timeline')).toBeVisible();
+  await captureScreen('event-detail');
+  await page.getByText('Report a problem').scrollIntoViewIfNeeded();
+  await captureScreen('event-detail-reasoning');
+  await page.getByText('Report a problem').click();
+  await app.fillField('What went wrong?', 'My brokerage shows a different sale price.');
+  await captureScreen('event-detail-report');
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { Card, Text } from '@/components';
+import { formatRecentTime } from '@/lib/format-time';
+import { spacing, useTheme } from '@/theme';
+
+import { EventDescription } from './EventDescription';
+import { EventIcon } from './EventIcon';
+
+type Props = {
+  timeline: Schemas['LogEventResponse'][];
+  selectedEvent: Schemas['LogEventResponse'];
+};
+
+export function EventTimeline({ timeline, selectedEvent }: Props) {
+  const { colors } = useTheme();
+  return (
+    <Card testID="event-timeline" style={styles.card}>
+      {timeline.map((event, index) => {
+        const isLast = index === timeline.length - 1;
+        return (
+          <View key={event.id} accessible style={styles.step}>
+            <View style={styles.rail}>
+              <EventIcon event={event} />
+              {!isLast && <View style={[styles.connector, { backgroundColor: colors.border }]} />}
+            </View>
+            <View style={[styles.description, !isLast && styles.spaced]}>
+              <Text weight={event.id === selectedEvent.id ? 'semibold' : 'medium'}>
+                {event.summary}
+              </Text>
+              <EventDescription event={event} />
+            </View>
+            <Text variant="label" color="textSecondary" align="right" style={styles.time}>
+              {formatRecentTime(event.at, selectedEvent.at)}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  step: { flexDirection: 'row', gap: spacing.md },
+  rail: { alignItems: 'center' },
+  connector: { flex: 1, width: spacing.xxs },
+  description: { flex: 1 },
+  spaced: { paddingBottom: spacing.lg },
+  time: { maxWidth: '25%', paddingTop: spacing.xxs },
+});
