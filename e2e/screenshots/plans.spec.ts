@@ -1,0 +1,43 @@
+import { createTraderOverview } from '../../test/factories/plans';
+import { apiUrl } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import { replaceResponse } from '../support/replace-response';
+
+test('loading and error', async ({ app, captureScreen, page, user }) => {
+  await page.route(`${apiUrl}/plans`, () => {});
+  await app.launchAs(user, '/plans');
+  await expect(page.getByTestId('skeleton').last()).toBeVisible();
+  await captureScreen('plans-loading');
+
+  await page.route(`${apiUrl}/plans`, (route) => route.abort());
+  await page.reload();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen('plans-error');
+});
+
+test('free, subscribed and offline', async ({ app, captureScreen, context, page, user }) => {
+  await app.launchAs(user, '/plans');
+  await expect(page.getByText('$24.99')).toBeVisible();
+  await captureScreen('plans');
+
+  await app.tapButton('Subscribe to Trader');
+  await expect(page.getByText('Set up live trading')).toBeVisible();
+  await captureScreen('plans-subscribed');
+
+  await app.tapButton('Subscribe to Signals');
+  await expect(page.getByText('Starts at your next renewal')).toBeVisible();
+  await expect(page.getByTestId('toast')).toBeHidden();
+  await captureScreen('plans-downgrade');
+
+  await context.setOffline(true);
+  await expect(app.getButton('Restore Purchases')).toBeDisabled();
+  await captureScreen('plans-offline');
+});
+
+test('failed payment and missing prices', async ({ app, captureScreen, page, user }) => {
+  await replaceResponse(page, '/plans', createTraderOverview({ status: 'grace_period' }));
+  await page.route('**/stores/device/products', (route) => route.abort());
+  await app.launchAs(user, '/plans');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen('plans-store-problems');
+});
