@@ -39,7 +39,6 @@ export const signalsText = {
   riskNotice: 'A stop can fill below its price. Not financial advice.',
 
   size: {
-    title: 'Size and risk',
     shares: 'Shares',
     stepperLabel: 'shares',
     maximum: (qty: number) => `${formatNumber(qty)} at most`,
@@ -99,9 +98,6 @@ export const signalsText = {
   checkAgain: 'Check again',
   checkAgainHint: 'If the setup still holds, you get a new proposal at the current price.',
   expiredToday: 'Expired today',
-
-  notificationsDenied: 'Notifications are off, so proposals will appear only in the app.',
-  enableNotifications: 'Turn on',
 
   empty: {
     title: 'No proposals right now.',

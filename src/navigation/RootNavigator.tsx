@@ -36,6 +36,7 @@ const connectScreen = (
 const detailScreens = (
   <>
     <Stack.Screen name="SignalDetail" component={SignalDetailScreen} />
+    <Stack.Screen name="PositionDetail" component={PositionDetailScreen} />
     <Stack.Screen name="EventDetail" component={EventDetailScreen} />
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} />

@@ -14,7 +14,7 @@ export const queryKeys = {
   },
   positions: {
     all: ['positions'],
-    list: ['positions', 'list'],
+    list: (mode?: string) => ['positions', 'list', { mode }] as const,
     detail: (positionId: string) => ['positions', 'detail', positionId] as const,
   },
   priceHistory: (positionId: string, range: string) =>

@@ -22,7 +22,7 @@ export function createSignal({ symbol = 'NVDA', ...overrides }: Partial<Signal> 
     buyingPowerAfter: '15310.12',
     openRiskAfter: '260.11',
     openRiskAfterFraction: 0.0104,
-    setup: 'opening_range_breakout',
+    setup: 'opening_volume',
     setupName: 'Opening-range breakout',
     setupRecord: {
       source: 'hypothetical',

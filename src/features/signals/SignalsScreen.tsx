@@ -1,4 +1,5 @@
 import { QueryState, Screen, TabHeader, Text } from '@/components';
+import { PushProblemBanner } from '@/features/notifications/PushProblemBanner';
 import { signalsText } from '@/i18n/signals';
 import { useActiveConnection, useBrokerConnections } from '@/query/broker';
 import { useSignalFeed } from '@/query/signals';
@@ -52,6 +53,7 @@ export function SignalsScreen() {
       <QueryState query={feedQuery} skeleton={<SignalCardSkeleton />}>
         {(feed) => (
           <>
+            <PushProblemBanner />
             <BrokeragePrompt />
             {topSignal && (
               <CardStack

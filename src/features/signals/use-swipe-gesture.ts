@@ -49,7 +49,9 @@ export function useSwipeGesture({
   const activeDecision = useSharedValue<Decision | null>(null);
 
   useEffect(() => {
+    if (sentDecision === null) return undefined;
     translateX.set(createReleaseAnimation(sentDecision, width));
+    return () => translateX.set(createReleaseAnimation(null, width));
   }, [sentDecision, translateX, width]);
 
   const gesture = Gesture.Pan()

@@ -2,12 +2,13 @@ import { advanceTime } from '@test/device-events';
 import { createSignal } from '@test/factories/signals';
 import { respondNever, respondWithError, type Routes } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/screen-actions';
 import { screen } from '@testing-library/react-native';
 
 import type { Signal } from '@/query/signals';
 
 import { SignalDetailScreen } from '../SignalDetailScreen';
-import { APPROVE_ROUTE, pressButton, waitForInputLock } from './render-signals';
+import { APPROVE_ROUTE, waitForInputLock } from './render-signals';
 
 const CHECK_AGAIN_ROUTE = 'POST /signals/nvda/check-again';
 const EXPIRED_TODAY = { state: 'expired', canCheckAgain: true } as const;

@@ -1,12 +1,12 @@
-import { advanceTime } from '@test/device-events';
 import { createConnection, createConnectionList } from '@test/factories/account';
 import { createSignal, createSignalFeed } from '@test/factories/signals';
 import { respondNever } from '@test/fake-api';
+import { pressButton, pullToRefresh } from '@test/screen-actions';
 import { act, screen } from '@testing-library/react-native';
 
 import { useServerClockStore } from '@/stores/server-clock-store';
 
-import { pressButton, renderSignals, TWO_SIGNALS } from './render-signals';
+import { renderSignals, TWO_SIGNALS } from './render-signals';
 
 const NO_BROKERAGE = { 'GET /broker/connections': createConnectionList([]) };
 
@@ -36,8 +36,7 @@ test('the countdown follows the server clock, not the phone clock', async () => 
 test('pull to refresh loads new proposals', async () => {
   const { api } = await renderSignals({});
   api.setRoutes({ 'GET /signals': createSignalFeed(TWO_SIGNALS) });
-  act(() => screen.getByTestId('screen-scroll-view').props.refreshControl.props.onRefresh());
-  await advanceTime(10);
+  await pullToRefresh();
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { advanceTime } from '@test/device-events';
 import { createSignal, createSignalFeed } from '@test/factories/signals';
 import { failWithNetworkError, respondNever, respondWithError } from '@test/fake-api';
+import { pressButton } from '@test/screen-actions';
 import { act, renderHook, screen } from '@testing-library/react-native';
 
 import { publishSocketEvent } from '@/api/socket-events';
@@ -9,7 +10,6 @@ import { useOrderToasts } from '../use-order-toasts';
 import {
   APPROVE_ROUTE,
   dragCard,
-  pressButton,
   renderSignals,
   TWO_SIGNALS,
   waitForInputLock,

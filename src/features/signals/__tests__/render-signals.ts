@@ -2,7 +2,7 @@ import { createSignal, createSignalFeed } from '@test/factories/signals';
 import { advanceTime } from '@test/device-events';
 import { respondNever, type Routes } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -44,10 +44,5 @@ export async function dragCard(translationX: number, endState: State = State.END
       { state: endState, translationX },
     ]),
   );
-  await advanceTime(10);
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(10);
 }

@@ -2,6 +2,7 @@ import { advanceTime } from '@test/device-events';
 import { createConnectionList } from '@test/factories/account';
 import { createSignal } from '@test/factories/signals';
 import { listRerenderedTexts } from '@test/list-rerendered-texts';
+import { pressButton } from '@test/screen-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
@@ -12,13 +13,10 @@ import { usePriceStore } from '@/stores/price-store';
 import {
   APPROVE_ROUTE,
   dragCard,
-  pressButton,
   renderSignals,
   SKIP_ROUTE,
   waitForInputLock,
 } from './render-signals';
-
-jest.mock('expo-haptics');
 
 test('a swipe right past the threshold approves the quantity on the card', async () => {
   const { api } = await renderSignals();
@@ -48,9 +46,9 @@ test('a swipe that the system cancels decides nothing', async () => {
 
 test('crossing the threshold plays one haptic', async () => {
   await renderSignals();
-  jest.mocked(Haptics.impactAsync).mockClear();
+  const playImpact = jest.spyOn(Haptics, 'impactAsync');
   await dragCard(400);
-  expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
+  expect(playImpact).toHaveBeenCalledTimes(1);
 });
 
 test('the accessibility action approves as a swipe does', async () => {
@@ -93,6 +91,8 @@ test('the next card can be decided while the first request is in flight', async 
 test('swipes are blocked while offline', async () => {
   const { api } = await renderSignals();
   act(() => useConnectivityStore.setState({ isPhoneOnline: false }));
+  // The gesture handler applies a new configuration asynchronously.
+  await advanceTime(10);
   await dragCard(400);
   await dragCard(-400);
   expect([...api.getRequests(APPROVE_ROUTE), ...api.getRequests(SKIP_ROUTE)]).toEqual([]);

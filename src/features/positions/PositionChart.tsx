@@ -1,0 +1,89 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  Banner,
+  getAmountColor,
+  PriceChart,
+  SegmentedControl,
+  SignedAmount,
+  Skeleton,
+  Text,
+} from '@/components';
+import { commonText } from '@/i18n/common';
+import { positionsText } from '@/i18n/positions';
+import { formatMoney } from '@/lib/format-number';
+import { formatRecentTime } from '@/lib/format-time';
+import { type ChartRange, type Position, usePriceHistory } from '@/query/positions';
+import { getServerTime } from '@/stores/server-clock-store';
+
+import { computeUnrealizedPl, useLastPrice } from './valuation';
+
+type Props = { position: Position };
+
+export const CHART_HEIGHT = 220;
+
+const RANGES: ChartRange[] = ['1h', '1d', '1w', 'since_entry'];
+const RANGE_OPTIONS = RANGES.map((value) => ({ value, label: positionsText.ranges[value] }));
+
+/** The price and P/L above the chart follow the finger while it scrubs. */
+export function PositionChart({ position }: Props) {
+  const [range, setRange] = useState<ChartRange>('1d');
+  const [scrubIndex, setScrubIndex] = useState<number | null>(null);
+  const { data: history, isPending, refetch } = usePriceHistory(position.id, range);
+  const lastPrice = useLastPrice(position);
+  const prices = useMemo(
+    () => history && [...history.points.map(({ price }) => price), lastPrice],
+    [history, lastPrice],
+  );
+  const scrubbedPoint = scrubIndex === null ? undefined : history?.points[scrubIndex];
+  const price = scrubbedPoint?.price ?? lastPrice;
+
+  return (
+    <>
+      <View accessible testID="position-price">
+        <Text variant="label" color="textSecondary">
+          {position.companyName}
+        </Text>
+        <Text variant="display" tabular>
+          {formatMoney(price)}
+        </Text>
+        <Text color="textSecondary">
+          <SignedAmount
+            weight="semibold"
+            amount={computeUnrealizedPl(position, price)}
+            fraction={Number(price) / Number(position.avgEntry) - 1}
+          />{' '}
+          {scrubbedPoint
+            ? formatRecentTime(scrubbedPoint.at, getServerTime())
+            : positionsText.sinceEntry}
+        </Text>
+      </View>
+      {prices && (
+        <PriceChart
+          prices={prices}
+          height={CHART_HEIGHT}
+          label={commonText.priceChart(position.symbol)}
+          color={getAmountColor(computeUnrealizedPl(position, lastPrice))}
+          entryPrice={position.avgEntry}
+          stopPrice={position.stopPrice}
+          onScrub={setScrubIndex}
+        />
+      )}
+      {isPending && <Skeleton height={CHART_HEIGHT} radius="banner" />}
+      {!prices && !isPending && (
+        <Banner
+          tone="neutral"
+          message={positionsText.chartFailed}
+          action={{ label: commonText.retry, onPress: () => void refetch() }}
+        />
+      )}
+      <SegmentedControl
+        label={positionsText.chartRange}
+        options={RANGE_OPTIONS}
+        value={range}
+        onChange={setRange}
+      />
+    </>
+  );
+}
