@@ -1,7 +1,7 @@
 """Reads and validates a user's limits for the Limits screen."""
 
 import uuid
-from collections.abc import Collection
+from dataclasses import replace
 from datetime import datetime, time, timedelta
 from decimal import Decimal
 
@@ -23,9 +23,10 @@ from sayso.trading.limits.schemas import (
     LimitValues,
     ProposalWindow,
     ScannedSymbol,
+    ScheduleUpdate,
 )
 from sayso.trading.limits.trader_state import TraderState, load_trader_state
-from sayso.trading.limits.user_limits import Schedule, UserLimits, store_user_limits
+from sayso.trading.limits.user_limits import Schedule, load_user_limits, store_user_limits
 from sayso.users.models import User
 
 REGULAR_OPEN = time(9, 30, tzinfo=NEW_YORK)
@@ -71,32 +72,34 @@ def get_proposal_window(now: datetime) -> ProposalWindow:
 def apply_limits_update(
     session: Session, settings: Settings, user_id: uuid.UUID, update: LimitsUpdate, now: datetime
 ) -> None:
-    limits = UserLimits(
-        is_paused=update.is_paused,
-        max_open_positions=update.max_open_positions,
-        daily_loss_fraction=Decimal(f"{update.daily_loss_fraction:.4f}"),
-        schedule=Schedule(**update.schedule.model_dump()) if update.schedule else None,
-        muted_symbols=frozenset(update.muted_symbols),
-    )
-    validate_muted_symbols(limits.muted_symbols, get_scan_symbols(settings))
-    if limits.schedule:
-        validate_schedule(limits.schedule, get_proposal_window(now))
     # Waits for a fan-out in progress, so that no proposal follows the reply under the old limits.
     lock_users(session, User.id == user_id)
-    store_user_limits(session, user_id, limits)
+    changes = update.model_dump(include={"is_paused", "max_open_positions"}, exclude_none=True)
+    if update.daily_loss_fraction is not None:
+        changes["daily_loss_fraction"] = Decimal(f"{update.daily_loss_fraction:.4f}")
+    if update.muted_symbols is not None:
+        changes["muted_symbols"] = parse_muted_symbols(update.muted_symbols, settings)
+    if "schedule" in update.model_fields_set:
+        changes["schedule"] = parse_schedule(update.schedule, now) if update.schedule else None
+    limits = load_user_limits(session, [user_id])[user_id]
+    store_user_limits(session, user_id, replace(limits, **changes))
 
 
-def validate_muted_symbols(muted_symbols: frozenset[str], scan_symbols: Collection[str]) -> None:
-    if unknown_symbols := muted_symbols.difference(scan_symbols):
+def parse_muted_symbols(symbols: list[str], settings: Settings) -> frozenset[str]:
+    if unknown_symbols := set(symbols).difference(get_scan_symbols(settings)):
         message = f"Sayso doesn’t scan “{min(unknown_symbols)}”, so there is no need to mute it."
         raise InvalidInputError(message, field="mutedSymbols")
+    return frozenset(symbols)
 
 
-def validate_schedule(schedule: Schedule, window: ProposalWindow) -> None:
+def parse_schedule(update: ScheduleUpdate, now: datetime) -> Schedule:
+    schedule = Schedule(**update.model_dump())
     if schedule.start_minute == schedule.end_minute:
         raise InvalidInputError("Choose different start and end times.", field="schedule")
+    window = get_proposal_window(now)
     minute_count = (window.ends_at - window.starts_at) // timedelta(minutes=1)
     minutes = (window.starts_at + timedelta(minutes=offset) for offset in range(minute_count))
     if not any(schedule.includes_time(minute) for minute in minutes):
         message = "No proposal could arrive in those hours. Include some market hours."
         raise InvalidInputError(message, field="schedule")
+    return schedule

@@ -15,7 +15,7 @@ def get_limits(
     return build_limits_response(session, runtime.settings, user.id, now)
 
 
-@router.put("")
+@router.patch("")
 def update_limits(
     update: LimitsUpdate,
     user: CurrentUser,

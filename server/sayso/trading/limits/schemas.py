@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, StrictBool
 
 from sayso.core.schemas import Money, RequestSchema, ResponseSchema
 from sayso.core.time_zones import TimeZoneName
@@ -27,11 +27,13 @@ class ScheduleUpdate(RequestSchema):
 
 
 class LimitsUpdate(RequestSchema):
-    is_paused: bool
-    max_open_positions: int = Field(ge=1, le=30)
-    daily_loss_fraction: float = Field(ge=0.005, le=0.1, description="Of equity.")
-    schedule: ScheduleUpdate | None = Field(description="Null allows all market hours.")
-    muted_symbols: list[SymbolInput] = Field(max_length=500)
+    """An absent field keeps its value, so that a phone with old data cannot undo a pause."""
+
+    is_paused: StrictBool | None = None
+    max_open_positions: int | None = Field(default=None, ge=1, le=30)
+    daily_loss_fraction: float | None = Field(default=None, ge=0.005, le=0.1)
+    schedule: ScheduleUpdate | None = Field(default=None, description="Null removes the schedule.")
+    muted_symbols: list[SymbolInput] | None = Field(default=None, max_length=500)
 
 
 class BlockReason(ResponseSchema):

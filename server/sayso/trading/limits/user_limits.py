@@ -50,20 +50,20 @@ def load_user_limits(
     rows = session.scalars(
         select(TradingLimits).where(match_any_id(TradingLimits.user_id, user_ids))
     )
-    return dict.fromkeys(user_ids, UserLimits()) | {row.user_id: parse_row(row) for row in rows}
+    return dict.fromkeys(user_ids, UserLimits()) | {row.user_id: read_limits(row) for row in rows}
 
 
-def parse_row(row: TradingLimits) -> UserLimits:
+def read_limits(row: TradingLimits) -> UserLimits:
     return UserLimits(
         is_paused=row.is_paused,
         max_open_positions=row.max_open_positions,
         daily_loss_fraction=row.daily_loss_fraction,
-        schedule=parse_schedule(row),
+        schedule=read_schedule(row),
         muted_symbols=frozenset(row.muted_symbols),
     )
 
 
-def parse_schedule(row: TradingLimits) -> Schedule | None:
+def read_schedule(row: TradingLimits) -> Schedule | None:
     start_minute, end_minute = row.schedule_start_minute, row.schedule_end_minute
     if start_minute is None or end_minute is None or row.schedule_time_zone is None:
         return None

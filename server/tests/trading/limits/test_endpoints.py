@@ -13,8 +13,8 @@ DEFAULT_LIMITS = {
 }
 
 
-def put_limits(client, **overrides):
-    return client.put("/limits", json=DEFAULT_LIMITS | overrides)
+def update_limits(client, **changes):
+    return client.patch("/limits", json=changes)
 
 
 def build_schedule(start_hour, end_hour, time_zone="America/New_York"):
@@ -35,15 +35,29 @@ def test_saved_limits_are_read_back(client):
         "schedule": build_schedule(0, 2, "Asia/Tokyo"),
         "mutedSymbols": ["AMD", "TSLA"],
     }
-    put_limits(client, maxOpenPositions=5)
+    update_limits(client, maxOpenPositions=5)
 
-    put_limits(client, **limits)
+    update_limits(client, **limits)
 
     assert client.get("/limits").json()["limits"] == limits
 
 
+def test_update_keeps_the_limits_that_it_does_not_name(client):
+    update_limits(client, isPaused=True, schedule=build_schedule(12, 13))
+
+    limits = update_limits(client, maxOpenPositions=3).json()["limits"]
+
+    assert (limits["isPaused"], limits["schedule"]) == (True, build_schedule(12, 13))
+
+
+def test_null_removes_the_schedule(client):
+    update_limits(client, schedule=build_schedule(12, 13))
+
+    assert update_limits(client, schedule=None).json()["limits"]["schedule"] is None
+
+
 def test_reply_names_the_limit_that_now_withholds_proposals(client):
-    assert put_limits(client, isPaused=True).json()["block"]["code"] == "paused"
+    assert update_limits(client, isPaused=True).json()["block"]["code"] == "paused"
 
 
 def test_usage_shows_open_positions_and_the_loss_of_the_day(client, session, user, connection):
@@ -63,27 +77,27 @@ def test_user_without_a_brokerage_has_no_usage(client):
 
 
 def test_muted_symbols_are_normalized(client):
-    response = put_limits(client, mutedSymbols=[" tsla ", "$TSLA", "amd"])
+    response = update_limits(client, mutedSymbols=[" tsla ", "$TSLA", "amd"])
 
     assert response.json()["limits"]["mutedSymbols"] == ["AMD", "TSLA"]
 
 
 def test_muting_a_symbol_that_is_not_scanned_names_it(client):
-    response = put_limits(client, mutedSymbols=["TESLA"])
+    response = update_limits(client, mutedSymbols=["TESLA"])
 
     assert response.status_code == 422
     assert "Sayso doesn’t scan “TESLA”" in response.text
 
 
 def test_muted_symbol_that_left_the_universe_is_omitted(client, settings):
-    put_limits(client, mutedSymbols=["AMD", "TSLA"])
+    update_limits(client, mutedSymbols=["AMD", "TSLA"])
     settings.scan_symbols = "amd, nvda"
 
     assert client.get("/limits").json()["limits"]["mutedSymbols"] == ["AMD"]
 
 
 @pytest.mark.parametrize(
-    "overrides",
+    "changes",
     [
         pytest.param({"maxOpenPositions": 0}, id="no_positions"),
         pytest.param({"dailyLossFraction": 2}, id="percent_in_place_of_fraction"),
@@ -93,8 +107,8 @@ def test_muted_symbol_that_left_the_universe_is_omitted(client, settings):
         pytest.param({"schedule": build_schedule(18, 22)}, id="schedule_after_the_close"),
     ],
 )
-def test_invalid_update_is_refused_and_changes_nothing(client, overrides):
-    response = put_limits(client, isPaused=True, **overrides)
+def test_invalid_update_is_refused_and_changes_nothing(client, changes):
+    response = update_limits(client, isPaused=True, **changes)
 
     assert response.status_code == 422
     assert client.get("/limits").json()["limits"] == DEFAULT_LIMITS
