@@ -3,12 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SignInScreen } from '@/features/auth/SignInScreen';
 import { VerifyEmailScreen } from '@/features/auth/VerifyEmailScreen';
 import { ConnectBrokerageScreen } from '@/features/broker/ConnectBrokerageScreen';
+import { LimitsScreen } from '@/features/limits/LimitsScreen';
 import { DisclosureScreen } from '@/features/onboarding/DisclosureScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { PlansScreen } from '@/features/plans/PlansScreen';
 import { SeasonScreen } from '@/features/season/SeasonScreen';
 import { PositionDetailScreen } from '@/features/positions/PositionDetailScreen';
 import { SignalDetailScreen } from '@/features/signals/SignalDetailScreen';
+import { TrackRecordScreen } from '@/features/track-record/TrackRecordScreen';
 import { EventDetailScreen } from '@/features/trades/EventDetailScreen';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { useSessionStore } from '@/stores/session-store';
@@ -38,6 +40,8 @@ const detailScreens = (
     <Stack.Screen name="SignalDetail" component={SignalDetailScreen} />
     <Stack.Screen name="PositionDetail" component={PositionDetailScreen} />
     <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+    <Stack.Screen name="Limits" component={LimitsScreen} />
+    <Stack.Screen name="TrackRecord" component={TrackRecordScreen} />
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} />
     <Stack.Screen name="Season" component={SeasonScreen} />
