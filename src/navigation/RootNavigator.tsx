@@ -9,6 +9,7 @@ import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { PlansScreen } from '@/features/plans/PlansScreen';
 import { SeasonScreen } from '@/features/season/SeasonScreen';
 import { PositionDetailScreen } from '@/features/positions/PositionDetailScreen';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { SignalDetailScreen } from '@/features/signals/SignalDetailScreen';
 import { TrackRecordScreen } from '@/features/track-record/TrackRecordScreen';
 import { EventDetailScreen } from '@/features/trades/EventDetailScreen';
@@ -42,6 +43,7 @@ const detailScreens = (
     <Stack.Screen name="EventDetail" component={EventDetailScreen} />
     <Stack.Screen name="Limits" component={LimitsScreen} />
     <Stack.Screen name="TrackRecord" component={TrackRecordScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} />
     <Stack.Screen name="Season" component={SeasonScreen} />

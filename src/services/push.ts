@@ -20,6 +20,7 @@ type Unsubscribe = () => void;
 export type Push = {
   /** Asks for permission on the first call of an installation. Resolves to null without it. */
   register: () => Promise<PushRegistration | null>;
+  /** Reports a token that replaces the registered one. Subscribe before calling register. */
   onTokenChange: (listener: (registration: PushRegistration) => void) => Unsubscribe;
   /** Reports a push that arrives while the app is in the foreground. */
   onReceive: (listener: (target: PushTarget) => void) => Unsubscribe;
@@ -67,9 +68,12 @@ export const devicePush: Push = {
   },
 
   onTokenChange(listener) {
-    const subscription = Notifications.addPushTokenListener((token) =>
-      listener(toRegistration(token)),
-    );
+    let previousToken: unknown;
+    // The event also fires for each token that register() reads.
+    const subscription = Notifications.addPushTokenListener((token) => {
+      if (previousToken && token.data !== previousToken) listener(toRegistration(token));
+      previousToken = token.data;
+    });
     return () => subscription.remove();
   },
 

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { Banner, Button, ListGroup, ListRow, Sheet, showToast, TextField } from '@/components';
+import { currentPasswordSchema } from '@/features/auth/field-schemas';
+import { commonText } from '@/i18n/common';
+import { deletionText } from '@/i18n/settings';
+import { useDeleteAccount, useMe } from '@/query/me';
+import { useMutationForm } from '@/query/use-mutation-form';
+import { useServices } from '@/services/services-context';
+import { useSessionStore } from '@/stores/session-store';
+
+const schema = z.object({ password: currentPasswordSchema });
+
+type Props = { onClose: () => void };
+
+function finishDeletion() {
+  useSessionStore.getState().endSession();
+  showToast({ kind: 'success', message: deletionText.deleted });
+}
+
+export function DeleteAccountSheet({ onClose }: Props) {
+  const { billing } = useServices();
+  const mayHaveSubscription = useMe().data?.plan !== 'none';
+  const { control, submitForm, isSubmitting, errorMessage } = useMutationForm({
+    schema,
+    defaultValues: { password: '' },
+    mutation: useDeleteAccount(),
+    onSuccess: finishDeletion,
+  });
+
+  // Closing the sheet would look like a cancellation, and a sent request cannot be cancelled.
+  function requestClose() {
+    if (!isSubmitting) onClose();
+  }
+
+  return (
+    <Sheet visible title={deletionText.title} onDismiss={requestClose}>
+      <ListGroup plain>
+        <ListRow icon="trash-2" iconTone="loss" {...deletionText.records} />
+        <ListRow icon="pie-chart" {...deletionText.brokerage} />
+        {mayHaveSubscription && (
+          <ListRow
+            {...deletionText.subscription}
+            icon="credit-card"
+            iconTone="warning"
+            onPress={() => void billing.openSubscriptionSettings()}
+          />
+        )}
+      </ListGroup>
+      <TextField
+        control={control}
+        name="password"
+        label={deletionText.password}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        returnKeyType="done"
+      />
+      {errorMessage !== undefined && <Banner tone="loss" message={errorMessage} />}
+      <Button
+        variant="destructive"
+        label={deletionText.confirm}
+        loading={isSubmitting}
+        onPress={submitForm}
+      />
+      <Button variant="text" label={commonText.cancel} disabled={isSubmitting} onPress={onClose} />
+    </Sheet>
+  );
+}
