@@ -7,20 +7,15 @@ from pydantic import Field
 from sqlalchemy.orm import Session
 
 from sayso.billing.entitlements import get_plan
-from sayso.billing.plans import PLAN_CAPABILITIES, Plan
+from sayso.billing.overview import describe_capabilities
+from sayso.billing.plans import Plan
+from sayso.billing.schemas import PlanCapabilitiesResponse
 from sayso.core.runtime import Runtime
 from sayso.core.schemas import ResponseSchema
 from sayso.core.trading_mode import TradingMode
 from sayso.notifications.push.availability import create_push_gateways
 from sayso.seasons.activity import get_total_xp
 from sayso.users.models import PushPlatform, User
-
-
-class UserCapabilities(ResponseSchema):
-    daily_signal_limit: int | None
-    live_trading: bool
-    trailing: bool
-    history_export: bool
 
 
 class UserRecord(ResponseSchema):
@@ -32,7 +27,7 @@ class UserRecord(ResponseSchema):
     created_at: datetime
     disclosure_accepted_at: datetime
     plan: Plan
-    capabilities: UserCapabilities
+    capabilities: PlanCapabilitiesResponse
     xp: int
     active_mode: TradingMode
     notifications_on: bool
@@ -53,7 +48,7 @@ def build_user_record(runtime: Runtime, session: Session, user: User) -> UserRec
         created_at=user.created_at,
         disclosure_accepted_at=user.disclosure_accepted_at,
         plan=plan,
-        capabilities=UserCapabilities.model_validate(PLAN_CAPABILITIES[plan]),
+        capabilities=describe_capabilities(plan),
         xp=get_total_xp(session, user.id),
         active_mode=user.active_mode,
         notifications_on=user.notifications_on,

@@ -8,6 +8,7 @@ from sayso.auth.revocation import revoke_user_sessions
 from sayso.core.runtime import Runtime
 from sayso.users.models import User
 from sayso.users.uploads import get_user_directory
+from sayso.workflows.brokerage.disconnect import disconnect_all_brokerages
 
 
 def delete_account(runtime: Runtime, session: Session, user: User) -> None:

@@ -9,6 +9,7 @@ from sayso.auth.schemas import PasswordResetConfirmation
 from sayso.core.runtime import Runtime
 from sayso.users.models import User
 from sayso.users.queries import find_user_by_email
+from sayso.workflows.brokerage.disconnect import disconnect_all_brokerages
 
 
 def reset_password(runtime: Runtime, session: Session, request: PasswordResetConfirmation) -> User:
