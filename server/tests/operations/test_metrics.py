@@ -1,0 +1,49 @@
+from datetime import timedelta
+
+import pytest
+
+from sayso.notifications.outbox import SocketMessage, add_socket_events
+from sayso.notifications.socket_events import AccountUpdatePayload
+from sayso.operations.metrics import create_metrics_registry
+from sayso.scanning.models import Scan
+from sayso.trading.enums import ProtectionState
+from tests.factories.trading import create_position
+from tests.support.clock import START_TIME
+
+
+@pytest.fixture
+def read_metric(runtime, fake_broker):
+    return create_metrics_registry(runtime).get_sample_value
+
+
+def test_scan_lag_is_age_of_last_finished_scan(session, read_metric):
+    minute = START_TIME - timedelta(minutes=3)
+    session.add(Scan(minute=minute, finished_at=minute))
+    session.commit()
+
+    assert read_metric("sayso_scan_lag_seconds") == 180
+
+
+def test_scan_lag_is_zero_while_market_is_closed(clock, read_metric):
+    clock.advance_time(hours=8)
+
+    assert read_metric("sayso_scan_lag_seconds") == 0
+
+
+def test_outbox_age_is_age_of_oldest_message(session, user, clock, read_metric):
+    add_socket_events(session, [SocketMessage(user.id, AccountUpdatePayload())], START_TIME)
+    session.commit()
+    clock.advance_time(seconds=42)
+
+    assert read_metric("sayso_outbox_age_seconds", {"channel": "socket"}) == 42
+
+
+def test_only_unprotected_positions_are_counted(session, user, connection, read_metric):
+    create_position(session, user, connection, symbol="AMD")
+    create_position(session, user, connection, protection_state=ProtectionState.UNPROTECTED)
+
+    assert read_metric("sayso_unprotected_positions") == 1
+
+
+def test_public_api_serves_no_metrics(anonymous_client):
+    assert anonymous_client.get("/metrics").status_code == 404
