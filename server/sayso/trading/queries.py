@@ -1,6 +1,7 @@
 import uuid
+from datetime import datetime
 
-from sqlalchemy import func, select, union
+from sqlalchemy import func, or_, select, union
 from sqlalchemy.orm import Session
 
 from sayso.broker.models import BrokerConnection, ConnectionStatus
@@ -47,12 +48,17 @@ def list_held_symbols(session: Session) -> list[str]:
     return list(session.scalars(select(Position.symbol).where(IS_OPEN_POSITION).distinct()))
 
 
-def list_unconfirmed_symbols(session: Session, connection_id: uuid.UUID) -> list[str]:
-    """Return the symbols with a buy in flight, or with shares and no confirmed stop."""
+def list_unconfirmed_symbols(
+    session: Session, connection_id: uuid.UUID, confirmed_since: datetime
+) -> list[str]:
+    """Return the symbols with a buy in flight, or with no stop seen since `confirmed_since`."""
     held_symbols = select(Position.symbol).where(
         Position.connection_id == connection_id,
         IS_OPEN_POSITION,
-        Position.protection_state != ProtectionState.PROTECTED,
+        or_(
+            Position.protection_state != ProtectionState.PROTECTED,
+            Position.stop_confirmed_at < confirmed_since,
+        ),
     )
     ordered_symbols = select(Order.symbol).where(
         Order.connection_id == connection_id,

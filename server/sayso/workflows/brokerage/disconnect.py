@@ -38,6 +38,7 @@ def disconnect_brokerage(runtime: Runtime, user: User, mode: TradingMode) -> Dis
         connection = find_connection(session, user.id, mode)
     if connection is None:
         return DisconnectResult(token_revoked=False, open_position_count=0, unconfirmed_symbols=[])
+    started_at = runtime.clock.get_time()
     _attempt_reconciliation(runtime, connection)
     with ExitStack() as stack:
         try:
@@ -49,7 +50,7 @@ def disconnect_brokerage(runtime: Runtime, user: User, mode: TradingMode) -> Dis
             session = stack.enter_context(runtime.session_factory.begin())
         now = runtime.clock.get_time()
         open_position_count = count_open_positions(session, connection, now)
-        unconfirmed_symbols = list_unconfirmed_symbols(session, connection.id)
+        unconfirmed_symbols = list_unconfirmed_symbols(session, connection.id, started_at)
         revoke_connection(session, connection, now)
     return DisconnectResult(
         token_revoked=_attempt_token_revocation(runtime, connection.encrypted_access_token or ""),
