@@ -21,7 +21,7 @@ FACTOR_LABELS: dict[str, tuple[str, Callable[[float], str]]] = {
     "gap_atr": ("gap_percent", lambda percent: f"opened {describe_change(percent)}"),
     "three_day_change_atr": (
         "three_day_change_percent",
-        lambda percent: f"{describe_change(percent)} over the prior three days",
+        lambda percent: f"{describe_change(percent)} in the prior 3 days",
     ),
     "trend_atr": (
         "trend_percent",
@@ -38,6 +38,14 @@ FACTOR_LABELS: dict[str, tuple[str, Callable[[float], str]]] = {
     ),
 }
 
+# A contribution is relative to the average breakout, so "2% above its 50-day average" can count
+# against. These prefixes (when raising, when lowering) say why. They rely on the monotone
+# constraints that training puts on these inputs.
+FACTOR_PREFIXES = {
+    "trend_atr": ("strong trend: ", "weak trend: "),
+    "three_day_change_atr": ("not overheated: ", "already "),
+}
+
 
 def describe_factors(features: Features, contributions: Mapping[str, float]) -> tuple[Factor, ...]:
     """The measured features that moved the confidence most, largest effect first."""
@@ -52,7 +60,9 @@ def describe_factors(features: Features, contributions: Mapping[str, float]) -> 
 
 def _describe_factor(name: str, contribution: float, features: Features) -> Factor:
     displayed_feature, write_label = FACTOR_LABELS[name]
-    label = write_label(features[displayed_feature])
+    raising_prefix, lowering_prefix = FACTOR_PREFIXES.get(name, ("", ""))
+    prefix = raising_prefix if contribution > 0 else lowering_prefix
+    label = prefix + write_label(features[displayed_feature])
     direction = "Raised" if contribution > 0 else "Lowered"
     return Factor(
         feature=name,

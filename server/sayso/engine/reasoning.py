@@ -8,6 +8,7 @@ from sayso.engine.wording import describe_change, describe_distance, format_perc
 Features = Mapping[str, float]
 
 EXTENDED_THREE_DAY_CHANGE_ATR = 1.5
+SHARP_GAP_DOWN_ATR = -0.5
 LIGHT_RELATIVE_VOLUME = 0.8
 VOLATILE_ATR_PERCENT = 5
 WEAK_MARKET_TREND_PERCENT = -1
@@ -58,6 +59,8 @@ def _describe_trend(features: Features) -> str:
 
 
 def _describe_main_risk(features: Features) -> str:
+    if features["gap_atr"] < SHARP_GAP_DOWN_ATR:
+        return f"One caution: it opened {describe_change(features['gap_percent'])}."
     if features["three_day_change_atr"] > EXTENDED_THREE_DAY_CHANGE_ATR:
         rise = format_percent(features["three_day_change_percent"])
         return f"One caution: it had already gained {rise} in three days."

@@ -72,7 +72,7 @@ def _accumulate_net_r(trades: pd.DataFrame) -> "pd.Series[float]":
 
 def _render_svg(figure: Figure) -> str:
     axes = figure.axes[0]
-    axes.legend(frameon=False)
+    figure.legend(loc="outside upper center", ncols=2, frameon=False)
     axes.grid(axis="y", alpha=0.3)
     axes.spines[["top", "right"]].set_visible(False)
     document = io.StringIO()

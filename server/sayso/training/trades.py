@@ -14,6 +14,7 @@ from sayso.engine.outcome import (
     compute_net_r,
     find_stop_fill,
 )
+from sayso.engine.quality import is_split_sized_gap
 from sayso.engine.setups import SetupAnalysis
 from sayso.training.history import FULL_SESSION_MINUTES, MarketHistory
 
@@ -31,8 +32,8 @@ def simulate_trade(
     """
     start = session_index * FULL_SESSION_MINUTES
     period = slice(start, start + HOLDING_SESSION_COUNT * FULL_SESSION_MINUTES)
-    minutes = history.minutes
-    opens, lows, closes = (a[row, period] for a in (minutes.open, minutes.low, minutes.close))
+    bars = history.minutes
+    opens, lows, closes = bars.open[row, period], bars.low[row, period], bars.close[row, period]
     has_bar = (opens > 0) & (lows > 0) & (closes > 0)
     if has_bar.reshape(-1, FULL_SESSION_MINUTES).any(axis=1).sum() < HOLDING_SESSION_COUNT:
         return math.nan
@@ -41,7 +42,7 @@ def simulate_trade(
     has_bar[: column + 1 + APPROVAL_DELAY // ONE_MINUTE] = False
     opens, lows, closes = opens[has_bar], lows[has_bar], closes[has_bar]
     exit_index, exit_price = find_stop_fill(opens, lows, stop_price) or (len(opens) - 1, closes[-1])
-    if _has_unadjusted_split(opens[1 : exit_index + 1] / closes[:exit_index]):
+    if _has_unadjusted_split(opens[1 : exit_index + 1], closes[:exit_index]):
         return math.nan
     return compute_net_r(float(opens[0]), float(exit_price), stop_distance)
 
@@ -66,9 +67,8 @@ def simulate_random_entries(
     return pd.DataFrame({"session_date": session_date, "net_r": np.array(net_r)}).dropna()
 
 
-def _has_unadjusted_split(price_ratios: FloatArray) -> bool:
+def _has_unadjusted_split(opens: FloatArray, previous_closes: FloatArray) -> bool:
     """True for a jump by a whole factor. Other large gaps are real results, and they count."""
-    factors = np.maximum(price_ratios, 1 / price_ratios)
-    whole_factors = np.round(factors)
-    is_whole = np.abs(factors / whole_factors - 1) < SPLIT_FACTOR_TOLERANCE
-    return bool((is_whole & (whole_factors >= 2)).any())
+    ratios = (opens / previous_closes)[is_split_sized_gap(opens, previous_closes)]
+    factors = [max(ratio, 1 / ratio) for ratio in ratios]
+    return any(abs(factor / round(factor) - 1) < SPLIT_FACTOR_TOLERANCE for factor in factors)
