@@ -66,7 +66,8 @@ def create_trading_client(
         base_urls[connection.mode],
         decrypt_token(settings, connection.encrypted_access_token),
         RequestBudget(runtime, connection.id),
-        total_timeout_seconds,
+        request_timeout_seconds=settings.alpaca_request_timeout_seconds,
+        total_timeout_seconds=total_timeout_seconds,
     )
 
 

@@ -31,7 +31,6 @@ from sayso.broker.types import (
     EquityPoint,
 )
 
-REQUEST_TIMEOUT_SECONDS = 5.0
 ORDER_PAGE_SIZE = 500
 FILL_PAGE_SIZE = 100
 ACCOUNT_PATH = "/v2/account"
@@ -63,11 +62,14 @@ class AlpacaClient:
         base_url: str,
         access_token: str,
         request_budget: RequestBudget,
+        *,
+        request_timeout_seconds: float,
         total_timeout_seconds: float,
     ) -> None:
         self._http_client = http_client
         self._base_url = base_url.rstrip("/")
         self._headers = {"Authorization": f"Bearer {access_token}"}
+        self._request_timeout_seconds = request_timeout_seconds
         self._deadline = time.monotonic() + total_timeout_seconds
         self._request_budget = request_budget
 
@@ -191,7 +193,7 @@ class AlpacaClient:
         return self._send_request("GET", path, params=params)
 
     def _send_request(self, method: str, path: str, **options: Any) -> httpx.Response:
-        timeout = min(REQUEST_TIMEOUT_SECONDS, self._deadline - time.monotonic())
+        timeout = min(self._request_timeout_seconds, self._deadline - time.monotonic())
         if timeout <= 0:
             raise BrokerNotSentError(f"total_timeout_seconds elapsed before {method} {path}")
         request = self._http_client.build_request(

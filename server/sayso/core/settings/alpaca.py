@@ -15,6 +15,7 @@ class AlpacaTradingSettings(BaseSettings):
     alpaca_oauth_base_url: str = "https://api.alpaca.markets/oauth"
     alpaca_paper_base_url: str = "https://paper-api.alpaca.markets"
     alpaca_live_base_url: str = "https://api.alpaca.markets"
+    alpaca_request_timeout_seconds: float = 5
     # Comma-separated Fernet keys. The first encrypts; all of them decrypt.
     token_encryption_keys: SecretStr
     # The OAuth callback forwards its code only to a URL that matches this pattern in full.

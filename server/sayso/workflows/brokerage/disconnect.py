@@ -106,6 +106,9 @@ def revoke_connection(session: Session, connection: BrokerConnection, now: datet
 
 
 def _attempt_reconciliation(runtime: Runtime, connection: BrokerConnection) -> None:
+    # A queued close would make this pass cancel the stop, with no later pass to send the sell.
+    with runtime.session_factory.begin() as session:
+        clear_position_intents(session, connection.id)
     try:
         reconcile_connection(runtime, connection.id, RECONCILIATION_TIMEOUT_SECONDS)
     except Exception:

@@ -39,7 +39,6 @@
         <ul>
           <li>See your balances, positions and orders</li>
           <li>Place, change and cancel orders</li>
-          <li>Read market data</li>
         </ul>
       </section>
       <fieldset>
@@ -61,7 +60,7 @@
       <footer>
         <button name="decision" value="allow">Allow</button>
         <button name="decision" value="deny">Deny</button>
-        <small>This brokerage is simulated. No real money moves.</small>
+        <small>Simulated brokerage. No real money moves.</small>
       </footer>
     </form>
   </body>

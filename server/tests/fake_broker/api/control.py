@@ -34,6 +34,12 @@ def create_control_app(broker: FakeBroker) -> FastAPI:
     async def get_account(account_id: str) -> Account:
         return broker.get_account(account_id)
 
+    @app.post("/accounts/{account_id}/positions")
+    async def add_position(
+        account_id: str, symbol: BodyField[str], qty: BodyField[Decimal]
+    ) -> None:
+        broker.add_position(broker.get_account(account_id), symbol, qty)
+
     @app.post("/accounts/{account_id}/revoke-tokens")
     async def revoke_tokens(account_id: str) -> None:
         broker.revoke_tokens(broker.get_account(account_id))

@@ -36,7 +36,12 @@ def record_responses() -> list[httpx.Response]:
     )
     account = broker.create_account()
     client = AlpacaClient(
-        http_client, f"{BASE_URL}/paper", account.access_token, UnlimitedBudget(), math.inf
+        http_client,
+        f"{BASE_URL}/paper",
+        account.access_token,
+        UnlimitedBudget(),
+        request_timeout_seconds=1,
+        total_timeout_seconds=math.inf,
     )
     _run_order_lifecycle(broker, account, client)
     _run_paged_reads(broker, account, client)

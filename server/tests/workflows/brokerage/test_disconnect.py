@@ -1,7 +1,6 @@
 import pytest
 from cryptography.fernet import Fernet
 from pydantic import SecretStr
-from sayso.trading.reconciliation.reconcile import reconcile_connection
 from sqlalchemy import select
 
 from sayso.broker.connections import mark_connection_error
@@ -10,6 +9,7 @@ from sayso.broker.models import BrokerConnection
 from sayso.event_log.models import LogEvent
 from sayso.signals.models import Signal
 from sayso.trading.models import Position
+from sayso.trading.reconciliation.reconcile import reconcile_connection
 from sayso.workflows.brokerage.disconnect import disconnect_all_brokerages
 from tests.factories.broker import create_connection
 from tests.factories.signals import create_signal
@@ -129,5 +129,13 @@ def test_queued_close_is_not_executed_after_reconnect(
 
     connect_brokerage(client, runtime.http_client, account_id=broker_account.id)
     reconcile_connection(runtime, connection.id)
+
+    assert [order.type for order in broker_account.list_open_orders()] == ["stop"]
+
+
+def test_close_that_has_not_started_leaves_stop_working(client, broker_account, open_position):
+    client.post(f"/positions/{open_position.id}/close").raise_for_status()
+
+    client.delete("/broker")
 
     assert [order.type for order in broker_account.list_open_orders()] == ["stop"]
