@@ -71,3 +71,5 @@ class PositionAlert(StrEnum):
     SHARES_RESERVED = "shares_reserved"
     SHARES_MISSING = "shares_missing"
     SPLIT_SUSPECTED = "split_suspected"
+    # The only alert of a closed position.
+    SPLIT_SHARES_REMAIN = "split_shares_remain"

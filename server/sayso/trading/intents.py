@@ -100,7 +100,8 @@ def stop_managing(runtime: Runtime, user_id: uuid.UUID, position_id: uuid.UUID) 
             select(Order).where(Order.signal_id == position.signal_id, Order.is_tracked)
         ).all()
         is_connected = position.connection_id in list_connected_ids(session, user_id)
-        if is_connected and any(is_in_flight(order) for order in orders):
+        # An alert can mean that the order is stuck, and the user must be able to take over.
+        if is_connected and not position.alert and any(map(is_in_flight, orders)):
             raise OrderInProgressError
         for order in orders:
             order.is_tracked = False

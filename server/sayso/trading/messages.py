@@ -78,6 +78,11 @@ ALERT_TEMPLATES = {
         "The {stop} stop may no longer fit {symbol}, so Sayso won’t sell it or place a stop by "
         "itself. Check it at your brokerage, then close it or choose Stop managing.",
     ),
+    PositionAlert.SPLIT_SHARES_REMAIN: (
+        "You may still hold {symbol} with no stop",
+        "{symbol} seems to have split before this sale. Shares are left at your brokerage that "
+        "Sayso doesn’t manage, and the result shown here leaves them out.",
+    ),
 }
 
 

@@ -53,9 +53,13 @@ class Observation:
         return count_held_shares(self.holding) - recently_sold_qty < self.held_qty
 
     @property
+    def has_confirmed_shortfall(self) -> bool:
+        return self.has_lasted(self.position.shortfall_since, CONFIRMATION_DELAY)
+
+    @property
     def outside_sale(self) -> OutsideSale | None:
-        """The sales that explain shares which have been missing for longer than read lag."""
-        if not self.has_lasted(self.position.shortfall_since, CONFIRMATION_DELAY):
+        """The sales made elsewhere that explain a confirmed shortfall."""
+        if not self.has_confirmed_shortfall:
             return None
         missing_qty = self.position.qty - self.held_qty
         return find_outside_sale(self.position, missing_qty, self.outside_fills)

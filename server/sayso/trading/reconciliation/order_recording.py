@@ -132,15 +132,21 @@ def record_missing_order(
 ) -> None:
     now = market.at
     order.missing_since = order.missing_since or now
-    # A replacement that arrives late sells nothing extra, so it need not hold up other sells.
-    is_unknown_replacement = order.role is OrderRole.REPLACEMENT_STOP and not order.broker_order_id
-    timeout = CONFIRMATION_DELAY if is_unknown_replacement else NOT_FOUND_TIMEOUT
-    if order.is_open and now - order.missing_since >= timeout:
+    if order.is_open and counts_as_not_placed(order, now - order.missing_since):
         record_order_end(session, trade, order, OrderStatus.NOT_PLACED, now)
     if not order.is_open:
         # The brokerage can queue an order for the next open, so the lookup continues through it.
         is_later_session = market.is_open and market.opens_at > order.submitted_at
         order.is_tracked = not (is_later_session and now - market.opens_at >= NOT_FOUND_TIMEOUT)
+
+
+def counts_as_not_placed(order: Order, missing_duration: timedelta) -> bool:
+    if order.broker_order_id and order.role is not OrderRole.ENTRY:
+        # The brokerage acknowledged this sell, so another one could sell the shares twice.
+        return False
+    # A replacement that arrives late sells nothing extra, so it need not hold up other sells.
+    is_replacement = order.role is OrderRole.REPLACEMENT_STOP
+    return missing_duration >= (CONFIRMATION_DELAY if is_replacement else NOT_FOUND_TIMEOUT)
 
 
 def record_order_end(

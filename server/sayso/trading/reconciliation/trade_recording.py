@@ -7,12 +7,14 @@ from sayso.core.clock import get_new_york_date
 from sayso.market_data.calendar import MarketStatus
 from sayso.market_data.types import Split
 from sayso.trading.announcements import announce_position_update
+from sayso.trading.enums import PositionAlert
 from sayso.trading.models import Position
 from sayso.trading.reconciliation.holdings import count_held_shares
 from sayso.trading.reconciliation.order_recording import record_order_reading
 from sayso.trading.reconciliation.protection_recording import (
     record_stop_confirmation,
     record_stop_raise,
+    set_alert,
     update_protection_state,
 )
 from sayso.trading.reconciliation.reading import TradeReading
@@ -21,6 +23,7 @@ from sayso.trading.reconciliation.splits import (
     find_split_evidence,
     find_unapplied_split,
     has_brokerage_applied_split,
+    is_cost_basis_rescaled,
 )
 
 
@@ -32,11 +35,20 @@ def record_trade_reading(session: Session, reading: TradeReading, market: Market
         record_split(session, position, split, market.at)
     for order_reading in reading.sells:
         record_order_reading(session, trade, order_reading, market)
-    if position is None or not position.is_open:
+    if position is None:
         return
-
     if split:
         mark_obsolete_stops(trade, position)
+    if position.is_open:
+        record_position_state(session, position, reading, market)
+    elif reading.holding and is_cost_basis_rescaled(position, reading.holding):
+        set_alert(session, position, PositionAlert.SPLIT_SHARES_REMAIN, market.at)
+
+
+def record_position_state(
+    session: Session, position: Position, reading: TradeReading, market: MarketStatus
+) -> None:
+    trade = reading.trade
     record_holding(session, position, reading, market)
     # Prices from after an unrecorded split do not compare with the position's own.
     if not find_split_evidence(position, reading.holding, reading.corporate_actions, market):
