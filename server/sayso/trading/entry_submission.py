@@ -40,8 +40,8 @@ def submit_entry(
     except BrokerError as error:
         record_submission_failure(session, connection, entry, error, runtime.clock.get_time())
     else:
-        acknowledge_order(session, entry, report)
         adopt_stop_leg(session, entry, report, runtime.clock.get_time())
+        acknowledge_order(session, entry, report)
     if entry.is_open:
         request_reconciliation(session, connection.id, runtime.clock.get_time())
 

@@ -1,17 +1,15 @@
 """What each account holds, is buying and has realised today. Sizing and limits read it."""
 
 import uuid
-from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from sayso.core.clock import get_new_york_date, get_new_york_midnight
-from sayso.core.database import match_any_id
 from sayso.trading.enums import OrderRole, PositionState
 from sayso.trading.models import Order, Position
 
@@ -54,40 +52,53 @@ class Exposure:
 NO_EXPOSURE = Exposure()
 
 
+CONNECTION_IDS = any_(bindparam("connection_ids", type_=ARRAY(Uuid())))
+UNFILLED_QTY = Order.qty - Order.filled_qty
+OPEN_ENTRIES_QUERY = select(
+    Order.connection_id,
+    Order.symbol,
+    (UNFILLED_QTY * (Order.quoted_price - Order.stop_price)).label("risk"),
+    (UNFILLED_QTY * Order.quoted_price).label("cost"),
+).where(
+    Order.connection_id == CONNECTION_IDS,
+    Order.is_tracked,
+    Order.role == OrderRole.ENTRY,
+    Order.status.in_(OPEN_ORDER_STATUSES),
+)
+POSITIONS_QUERY = (
+    select(
+        Position.connection_id,
+        Position.symbol,
+        Position.state,
+        (Position.qty * (Position.avg_entry - Position.stop_price)).label("risk"),
+        Position.realized_pl,
+    )
+    .where(
+        Position.connection_id == CONNECTION_IDS,
+        or_(
+            Position.state == PositionState.OPEN,
+            and_(Position.state == PositionState.CLOSED, Position.closed_at >= bindparam("since")),
+        ),
+    )
+    .order_by(Position.closed_at)
+)
+
+
 def load_exposures(
     session: Session, connection_ids: Collection[uuid.UUID], now: datetime
 ) -> dict[uuid.UUID, Exposure]:
-    """Return the exposure of every id in `connection_ids`, with three queries."""
-    exposures: dict[uuid.UUID, Exposure] = defaultdict(Exposure)
-
-    entries = select(Order).where(
-        match_any_id(Order.connection_id, connection_ids),
-        Order.is_tracked,
-        Order.role == OrderRole.ENTRY,
-    )
-    for entry in session.scalars(entries):
-        if entry.is_open and entry.quoted_price and entry.stop_price:
-            exposures[entry.connection_id] = exposures[entry.connection_id].add_shares(
-                entry.symbol,
-                risk=entry.unfilled_qty * (entry.quoted_price - entry.stop_price),
-                in_flight_cost=entry.unfilled_qty * entry.quoted_price,
-            )
-
-    is_selected = match_any_id(Position.connection_id, connection_ids)
-    position_risk = (Position.avg_entry - Position.stop_price) * Position.qty
-    open_positions = select(Position.connection_id, Position.symbol, position_risk).where(
-        is_selected, Position.state == PositionState.OPEN
-    )
-    for connection_id, symbol, risk in session.execute(open_positions):
-        exposures[connection_id] = exposures[connection_id].add_shares(symbol, risk)
-
+    """Return the exposure of every id in `connection_ids`, with two queries."""
     midnight = get_new_york_midnight(get_new_york_date(now))
-    closed_positions = (
-        select(Position.connection_id, Position.realized_pl)
-        .where(is_selected, Position.state == PositionState.CLOSED, Position.closed_at >= midnight)
-        .order_by(Position.closed_at)
-    )
-    for connection_id, realized_pl in session.execute(closed_positions):
-        exposures[connection_id] = exposures[connection_id].add_realized_pl(realized_pl or ZERO)
-
-    return dict.fromkeys(connection_ids, NO_EXPOSURE) | exposures
+    parameters = {"connection_ids": list(connection_ids), "since": midnight}
+    exposures = dict.fromkeys(connection_ids, NO_EXPOSURE)
+    for entry in session.execute(OPEN_ENTRIES_QUERY, parameters):
+        exposure = exposures[entry.connection_id]
+        exposures[entry.connection_id] = exposure.add_shares(entry.symbol, entry.risk, entry.cost)
+    for position in session.execute(POSITIONS_QUERY, parameters):
+        exposure = exposures[position.connection_id]
+        exposures[position.connection_id] = (
+            exposure.add_shares(position.symbol, position.risk)
+            if position.state is PositionState.OPEN
+            else exposure.add_realized_pl(position.realized_pl or ZERO)
+        )
+    return exposures

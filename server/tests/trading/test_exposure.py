@@ -32,7 +32,6 @@ def test_only_the_unfilled_part_of_a_buy_is_in_flight(driver, session, connectio
 
 def test_order_that_was_not_placed_reserves_no_cash(session, user, connection):
     create_entry_order(session, create_signal(session, user, connection), status="not_placed")
-    session.expire_all()
 
     assert load_exposure(session, connection).in_flight_cost == 0
 

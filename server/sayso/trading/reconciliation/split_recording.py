@@ -13,6 +13,7 @@ from sayso.trading.announcements import add_position_push, announce_position_upd
 from sayso.trading.enums import ExitReason
 from sayso.trading.models import Position
 from sayso.trading.positions import clear_close_request, release_position
+from sayso.trading.reconciliation.splits import compute_split_qty
 from sayso.trading.reconciliation.trade import Trade
 
 
@@ -41,11 +42,10 @@ def record_split(session: Session, position: Position, split: Split, now: dateti
 
 def rescale_position(position: Position, split: Split) -> None:
     position.split_adjusted_through = split.ex_date
-    # Multiplying first keeps a 1-for-3 split exact.
-    old_rate, new_rate = split.old_rate, split.new_rate
-    position.qty = int(position.qty * new_rate / old_rate)
-    position.sold_qty = int(position.sold_qty * new_rate / old_rate)
-    position.stop_price = round_down_to_increment(position.stop_price * old_rate / new_rate)
+    position.qty = compute_split_qty(position.qty, split)
+    position.sold_qty = compute_split_qty(position.sold_qty, split)
+    stop_price = position.stop_price * split.old_rate / split.new_rate
+    position.stop_price = round_down_to_increment(stop_price)
     position.avg_entry /= split.ratio
     position.initial_stop_price /= split.ratio
     position.highest_close /= split.ratio

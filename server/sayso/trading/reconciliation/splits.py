@@ -1,11 +1,10 @@
 """Tells a split from a price move. Pure functions."""
 
-from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
 from enum import Enum, auto
 
-from sayso.broker.types import BrokerPosition
+from sayso.broker.types import BrokerOrder, BrokerPosition
 from sayso.core.clock import get_new_york_date
 from sayso.market_data.calendar import MarketStatus
 from sayso.market_data.types import CorporateActions, Split
@@ -27,23 +26,32 @@ class SplitEvidence(Enum):
     PRICE_ONLY = auto()
 
 
-def find_unapplied_split(position: Position, corporate_actions: CorporateActions) -> Split | None:
+def find_unapplied_split(
+    position: Position, corporate_actions: CorporateActions, market: MarketStatus
+) -> Split | None:
     splits = [
         split
         for split in corporate_actions.splits
-        if split.ex_date > position.split_adjusted_through
+        if position.split_adjusted_through < split.ex_date <= market.session.date
     ]
     return min(splits, key=lambda split: split.ex_date, default=None)
 
 
-def has_brokerage_applied_split(
-    position: Position, split: Split, holding: BrokerPosition | None, sale_dates: Iterable[date]
-) -> bool:
-    """`sale_dates` are those of the fills that the position has yet to record."""
-    if holding is None:
-        return any(was_held_through(position, split, sale_date) for sale_date in sale_dates)
+def is_split_in_holding(position: Position, split: Split, holding: BrokerPosition) -> bool:
     distance_to_adjusted = abs(holding.avg_entry_price - position.avg_entry / split.ratio)
     return distance_to_adjusted < abs(holding.avg_entry_price - position.avg_entry)
+
+
+def is_split_in_sale(position: Position, split: Split, sale: BrokerOrder) -> bool:
+    """Whether `sale` sold the whole position in post-split shares."""
+    sold_on = get_new_york_date(sale.filled_at or position.opened_at)
+    has_split_qty = sale.filled_qty == compute_split_qty(position.qty, split)
+    return has_split_qty and was_held_through(position, split, sold_on)
+
+
+def compute_split_qty(qty: int, split: Split) -> int:
+    """Multiplying first keeps a 1-for-3 split exact. A fraction of a share is dropped."""
+    return int(qty * split.new_rate / split.old_rate)
 
 
 def find_split_evidence(
@@ -52,7 +60,7 @@ def find_split_evidence(
     corporate_actions: CorporateActions,
     market: MarketStatus,
 ) -> SplitEvidence | None:
-    split = find_unapplied_split(position, corporate_actions)
+    split = find_unapplied_split(position, corporate_actions, market)
     if split and was_held_through(position, split, get_new_york_date(market.at)):
         return SplitEvidence.STRONG
     if holding is None:

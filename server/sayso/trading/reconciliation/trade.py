@@ -5,7 +5,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import or_, select, union
+from sqlalchemy import and_, bindparam, select, union
 from sqlalchemy.orm import Session
 
 from sayso.broker.types import BrokerOrderStatus
@@ -96,22 +96,28 @@ class Trade:
         return order if order and order.status is OrderStatus.REJECTED else None
 
 
+ACTIVE_SIGNAL_IDS = union(
+    select(Position.signal_id).where(Position.connection_id == bindparam("id"), IS_OPEN_POSITION),
+    select(Order.signal_id).where(Order.connection_id == bindparam("id"), Order.is_tracked),
+)
+# Trailing leaves one behind at every step, and no decision depends on them.
+IS_SUPERSEDED_STOP = and_(
+    Order.role != OrderRole.ENTRY, Order.status == OrderStatus.REPLACED, Order.filled_qty == 0
+)
+ORDERS_QUERY = (
+    select(Order)
+    .where(Order.signal_id.in_(ACTIVE_SIGNAL_IDS), ~IS_SUPERSEDED_STOP)
+    .order_by(Order.sequence_number)
+)
+POSITIONS_QUERY = select(Position).where(Position.signal_id.in_(ACTIVE_SIGNAL_IDS))
+
+
 def load_trades(session: Session, connection_id: uuid.UUID) -> list[Trade]:
-    """Load the trades that have an open position or a tracked order, with two queries."""
-    signal_ids = union(
-        select(Position.signal_id).where(Position.connection_id == connection_id, IS_OPEN_POSITION),
-        select(Order.signal_id).where(Order.connection_id == connection_id, Order.is_tracked),
-    )
-    # Trailing leaves a replaced order behind at every step, and no decision depends on them.
-    is_relevant = or_(Order.status != OrderStatus.REPLACED, Order.filled_qty > 0)
+    """Load the trades that have an open position or a tracked order."""
     orders_by_signal_id = defaultdict(list)
-    for order in session.scalars(
-        select(Order)
-        .where(Order.signal_id.in_(signal_ids), is_relevant | (Order.role == OrderRole.ENTRY))
-        .order_by(Order.sequence_number)
-    ):
+    for order in session.scalars(ORDERS_QUERY, {"id": connection_id}):
         orders_by_signal_id[order.signal_id].append(order)
-    positions = session.scalars(select(Position).where(Position.signal_id.in_(orders_by_signal_id)))
+    positions = session.scalars(POSITIONS_QUERY, {"id": connection_id})
     position_by_signal_id = {position.signal_id: position for position in positions}
     return [
         Trade(entry, sells, position_by_signal_id.get(signal_id))

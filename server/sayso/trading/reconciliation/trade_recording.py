@@ -3,7 +3,6 @@
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.attributes import flag_modified
 
-from sayso.core.clock import get_new_york_date
 from sayso.market_data.calendar import MarketStatus
 from sayso.market_data.types import Split
 from sayso.trading.announcements import announce_position_update
@@ -22,15 +21,16 @@ from sayso.trading.reconciliation.split_recording import mark_obsolete_stops, re
 from sayso.trading.reconciliation.splits import (
     find_split_evidence,
     find_unapplied_split,
-    has_brokerage_applied_split,
     is_cost_basis_rescaled,
+    is_split_in_holding,
+    is_split_in_sale,
 )
 
 
 def record_trade_reading(session: Session, reading: TradeReading, market: MarketStatus) -> None:
     trade, position = reading.trade, reading.trade.open_position
     # Fills after a split are in post-split shares, so the split is recorded before them.
-    split = find_split_to_record(position, reading) if position else None
+    split = find_split_to_record(position, reading, market) if position else None
     if position and split:
         record_split(session, position, split, market.at)
     for order_reading in reading.sells:
@@ -59,17 +59,18 @@ def record_position_state(
     update_protection_state(session, trade, market.at)
 
 
-def find_split_to_record(position: Position, reading: TradeReading) -> Split | None:
-    split = find_unapplied_split(position, reading.corporate_actions)
-    sale_dates = [
-        get_new_york_date(report.filled_at)
-        for sell in reading.sells
-        for report in (sell.report, *sell.replacements)
-        if report and report.filled_at
-    ]
-    if split and has_brokerage_applied_split(position, split, reading.holding, sale_dates):
-        return split
-    return None
+def find_split_to_record(
+    position: Position, reading: TradeReading, market: MarketStatus
+) -> Split | None:
+    """An announced split is recorded only once the brokerage has applied it too."""
+    split = find_unapplied_split(position, reading.corporate_actions, market)
+    if split is None:
+        return None
+    if reading.holding:
+        return split if is_split_in_holding(position, split, reading.holding) else None
+    reports = [report for sell in reading.sells for report in (sell.report, *sell.replacements)]
+    is_applied = any(report and is_split_in_sale(position, split, report) for report in reports)
+    return split if is_applied else None
 
 
 def record_holding(
