@@ -10,7 +10,7 @@ export const settingsText = {
   displayName: 'Display name',
   editName: 'Change your name',
   displayNameHint: 'Shown on the leaderboard',
-  displayNameRule: '3 to 20 characters. Everyone can see it on the leaderboard.',
+  displayNameRule: '3 to 20 characters, visible to everyone.',
   displayNameSaved: 'Display name saved',
   discardName: {
     title: 'Discard your new name?',
@@ -24,7 +24,7 @@ export const settingsText = {
 
   brokerage: 'Brokerage',
   activeMode: (mode: TradingMode) => `${MODE_NAMES[mode]} mode`,
-  accountName: (brokerageName: string, suffix: string) => `${brokerageName} ··${suffix}`,
+  accountName: (brokerageName: string, suffix: string) => `${brokerageName} ••${suffix}`,
   connected: (equity: string) => `Connected · ${equity}`,
   accessExpired: 'Access expired. Tap to reconnect.',
   notConnected: 'Not connected',
@@ -32,7 +32,7 @@ export const settingsText = {
   connect: 'Connect brokerage',
 
   trading: 'Trading',
-  limits: { title: 'Limits', subtitle: 'Pause, daily loss, open positions and hours' },
+  limits: { title: 'Limits', subtitle: 'Pause, daily loss and hours' },
   trackRecord: { title: 'Track record', subtitle: 'How past proposals turned out' },
   protectiveExits: {
     title: 'Protective exits',
@@ -42,9 +42,9 @@ export const settingsText = {
 
   notifications: 'Notifications',
   proposals: { title: 'Proposals', subtitle: 'When the engine proposes a trade' },
-  tradeAlerts: { title: 'Trade alerts', subtitle: 'Fills, exits and problems with a stop' },
-  alertsMailed: 'A problem with a stop is always emailed to you too.',
-  alertsNotMailed: 'Verify your email to also get problems with a stop by email.',
+  tradeAlerts: { title: 'Trade alerts', subtitle: 'Fills, exits and stop problems' },
+  alertsMailed: 'Stop problems are always emailed to you too.',
+  alertsNotMailed: 'Verify your email to get stop problems there too.',
 
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
@@ -100,7 +100,8 @@ export const signOutText = {
   action: 'Sign out',
   title: 'Sign out?',
   message: 'This phone stops getting notifications. Sayso keeps watching your positions and stops.',
-  unreachable: 'Sayso couldn’t be reached, so this phone may keep getting your notifications.',
+  unreachable:
+    'Sayso couldn’t be reached. If you sign out now, this phone may keep getting your notifications.',
   confirmAnyway: 'Sign out anyway',
 };
 
@@ -118,7 +119,7 @@ export const deletionText = {
   },
   subscription: {
     title: 'Your subscription keeps billing',
-    subtitle: 'Only the store can cancel it. Tap to manage it.',
+    subtitle: 'Tap to cancel it in the store.',
   },
   password: 'Password',
   confirm: 'Delete my account',

@@ -8,6 +8,8 @@ import { useSessionStore } from '@/stores/session-store';
 
 import { type PushProblem, usePushStatusStore } from './push-status-store';
 
+const RETRY_DELAY_MS = 15_000;
+
 async function sendRegistration(
   api: ApiClient,
   registration: PushRegistration,
@@ -24,25 +26,32 @@ async function registerDevice(api: ApiClient, push: Push): Promise<PushProblem |
 /** Registers on each foreground, because the permission can change in the system's settings. */
 export function usePushRegistration(): void {
   const { api, push } = useServices();
-  const canRegister = useConnectivityStore(
-    (state) => state.isForeground && state.isPhoneOnline && state.isServerReachable,
-  );
+  const canRegister = useConnectivityStore((state) => state.isForeground && state.isPhoneOnline);
 
   useEffect(() => {
     if (!canRegister) return;
     let isCurrent = true;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function storeResult(attempt: Promise<PushProblem | null>) {
-      const problem = await attempt.catch((): PushProblem => 'unavailable');
-      if (isCurrent) usePushStatusStore.setState({ problem });
+    async function trackAttempt(attempt: Promise<PushProblem | null>) {
+      try {
+        const problem = await attempt;
+        if (isCurrent) usePushStatusStore.setState({ problem });
+      } catch {
+        if (!isCurrent) return;
+        usePushStatusStore.setState({ problem: 'unavailable' });
+        clearTimeout(retryTimer);
+        retryTimer = setTimeout(() => void trackAttempt(registerDevice(api, push)), RETRY_DELAY_MS);
+      }
     }
 
     const unsubscribe = push.onTokenChange(
-      (registration) => void storeResult(sendRegistration(api, registration)),
+      (registration) => void trackAttempt(sendRegistration(api, registration)),
     );
-    void storeResult(registerDevice(api, push));
+    void trackAttempt(registerDevice(api, push));
     return () => {
       isCurrent = false;
+      clearTimeout(retryTimer);
       unsubscribe();
     };
   }, [api, canRegister, push]);

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner, Button, ListGroup, ListRow, Sheet, showToast, TextField } from '@/components';
@@ -8,6 +9,7 @@ import { useDeleteAccount, useMe } from '@/query/me';
 import { useMutationForm } from '@/query/use-mutation-form';
 import { useServices } from '@/services/services-context';
 import { useSessionStore } from '@/stores/session-store';
+import { spacing } from '@/theme';
 
 const schema = z.object({ password: currentPasswordSchema });
 
@@ -33,8 +35,40 @@ export function DeleteAccountSheet({ onClose }: Props) {
     if (!isSubmitting) onClose();
   }
 
+  // In the footer, the field stays above the keyboard while the consequences scroll.
+  const form = (
+    <>
+      <TextField
+        control={control}
+        name="password"
+        label={deletionText.password}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        returnKeyType="done"
+      />
+      {errorMessage !== undefined && <Banner tone="loss" message={errorMessage} />}
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          label={commonText.cancel}
+          disabled={isSubmitting}
+          onPress={onClose}
+          style={styles.action}
+        />
+        <Button
+          variant="destructive"
+          label={deletionText.confirm}
+          loading={isSubmitting}
+          onPress={submitForm}
+          style={styles.action}
+        />
+      </View>
+    </>
+  );
+
   return (
-    <Sheet visible title={deletionText.title} onDismiss={requestClose}>
+    <Sheet visible title={deletionText.title} onDismiss={requestClose} footer={form}>
       <ListGroup plain>
         <ListRow icon="trash-2" iconTone="loss" {...deletionText.records} />
         <ListRow icon="pie-chart" {...deletionText.brokerage} />
@@ -47,23 +81,11 @@ export function DeleteAccountSheet({ onClose }: Props) {
           />
         )}
       </ListGroup>
-      <TextField
-        control={control}
-        name="password"
-        label={deletionText.password}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
-        returnKeyType="done"
-      />
-      {errorMessage !== undefined && <Banner tone="loss" message={errorMessage} />}
-      <Button
-        variant="destructive"
-        label={deletionText.confirm}
-        loading={isSubmitting}
-        onPress={submitForm}
-      />
-      <Button variant="text" label={commonText.cancel} disabled={isSubmitting} onPress={onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  action: { flexGrow: 1 },
+});

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import type { Schemas } from '@/api/types';
@@ -11,21 +11,30 @@ type Props = Pick<ComponentProps<typeof SwitchRow>, 'icon' | 'title' | 'subtitle
   name: 'notificationsOn' | 'tradeAlertsOn' | 'defaultProtectiveExits';
 };
 
-function showSaveFailure(error: unknown) {
-  showToast({ kind: 'error', message: settingsText.saveFailed, detail: getErrorMessage(error) });
-}
-
 /** Moves at once, and moves back if the server does not store the new value. */
 export function PreferenceSwitch({ user, name, ...rowProps }: Props) {
-  // Unlike mutate's callbacks, the promise also reports a failure after the screen has closed.
-  const { mutateAsync: updateMe, isPending, variables } = useUpdateMe();
-  const pendingValue = isPending ? variables[name] : undefined;
+  const { mutateAsync: updateMe } = useUpdateMe();
+  const [pendingValue, setPendingValue] = useState<boolean>();
+
+  async function saveValue(value: boolean) {
+    setPendingValue(value);
+    try {
+      // onSettled runs only for the latest call, so an earlier response cannot move the switch.
+      await updateMe({ [name]: value }, { onSettled: () => setPendingValue(undefined) });
+    } catch (error) {
+      showToast({
+        kind: 'error',
+        message: settingsText.saveFailed,
+        detail: getErrorMessage(error),
+      });
+    }
+  }
 
   return (
     <SwitchRow
       {...rowProps}
       value={pendingValue ?? user[name]}
-      onChange={(value) => void updateMe({ [name]: value }).catch(showSaveFailure)}
+      onChange={(value) => void saveValue(value)}
     />
   );
 }

@@ -14,10 +14,9 @@ export function SignOutDialog({ onClose }: Props) {
     <ConfirmDialog
       visible
       title={signOutText.title}
-      message={signOutText.message}
+      message={isError ? signOutText.unreachable : signOutText.message}
       confirmLabel={isError ? signOutText.confirmAnyway : signOutText.action}
       loading={isPending}
-      errorMessage={isError ? signOutText.unreachable : undefined}
       onConfirm={isError ? endSession : () => signOut(undefined, { onSuccess: endSession })}
       onCancel={onClose}
     />

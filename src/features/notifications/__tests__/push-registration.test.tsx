@@ -92,6 +92,18 @@ it('says that notifications are unavailable when the phone gives no token', asyn
   expect(await screen.findByText('Notifications are unavailable')).toBeOnTheScreen();
 });
 
+it('retries a failed registration after 15 seconds', async () => {
+  const register = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('No token.'))
+    .mockResolvedValue(REGISTRATION);
+  const { getSentBodies } = renderRegistration({ register });
+
+  await advanceTime(15_000);
+
+  await waitFor(() => expect(getSentBodies()).toEqual([REGISTRATION]));
+});
+
 it('clears delivered notifications on sign-out', async () => {
   const { push } = renderRegistration();
   await advanceTime(0);

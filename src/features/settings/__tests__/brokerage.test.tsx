@@ -53,13 +53,13 @@ describe('mode switch', () => {
 
   it('drops the cached positions of the previous mode', async () => {
     const { queryClient } = renderScreen(SettingsScreen, { routes: traderRoutes });
-    queryClient.setQueryData(queryKeys.positions.list, { positions: [] });
+    queryClient.setQueryData(queryKeys.positions.list(), { positions: [] });
     await pressButton('Switch to Live');
 
     await pressButton('Use real money');
 
     await screen.findByText('Switched to Live');
-    expect(queryClient.getQueryData(queryKeys.positions.list)).toBeUndefined();
+    expect(queryClient.getQueryData(queryKeys.positions.list())).toBeUndefined();
   });
 
   it('shows a refusal in the dialog', async () => {
