@@ -10,7 +10,7 @@ from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from sayso.core.clock import get_new_york_date, get_new_york_midnight
-from sayso.trading.enums import OrderRole, PositionState
+from sayso.trading.enums import OPEN_ORDER_STATUSES, OrderRole, PositionState
 from sayso.trading.models import Order, Position
 
 ZERO = Decimal(0)
