@@ -1,18 +1,9 @@
 import { createTraderOverview } from '../../test/factories/plans';
-import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-import { replaceResponse } from '../support/replace-response';
+import { captureLoadingAndError, replaceResponse } from '../support/responses';
 
-test('loading and error', async ({ app, captureScreen, page, user }) => {
-  await page.route(`${apiUrl}/plans`, () => {});
-  await app.launchAs(user, '/plans');
-  await expect(page.getByTestId('skeleton').last()).toBeVisible();
-  await captureScreen('plans-loading');
-
-  await page.route(`${apiUrl}/plans`, (route) => route.abort());
-  await page.reload();
-  await expect(app.getButton('Retry')).toBeVisible();
-  await captureScreen('plans-error');
+test('loading and error', async ({ app, page, user }) => {
+  await captureLoadingAndError(page, '/plans', 'plans', () => app.launchAs(user, '/plans'));
 });
 
 test('free, subscribed and offline', async ({ app, captureScreen, context, page, user }) => {

@@ -1,22 +1,13 @@
 import { createDaySummary, createLeaderboard, createSeason } from '../../test/factories/season';
-import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-import { replaceResponse } from '../support/replace-response';
+import { captureLoadingAndError, replaceResponse } from '../support/responses';
 
 const XP_BY_STORY_STYLE = { classic: 0, dusk: 250, frost: 750, midnight: 2500 };
 
 test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
-test('loading and error', async ({ app, captureScreen, page, user }) => {
-  await page.route(`${apiUrl}/season`, () => {});
-  await app.launchAs(user, '/season');
-  await expect(page.getByTestId('skeleton').last()).toBeVisible();
-  await captureScreen('season-loading');
-
-  await page.route(`${apiUrl}/season`, (route) => route.abort());
-  await page.reload();
-  await expect(app.getButton('Retry')).toBeVisible();
-  await captureScreen('season-error');
+test('loading and error', async ({ app, page, user }) => {
+  await captureLoadingAndError(page, '/season', 'season', () => app.launchAs(user, '/season'));
 });
 
 test('empty leaderboard', async ({ app, captureScreen, page, user }) => {

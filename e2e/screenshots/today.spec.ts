@@ -1,19 +1,12 @@
-import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { captureLoadingAndError } from '../support/responses';
 
-test('loading and error', async ({ app, captureScreen, page, user }) => {
-  await page.route(`${apiUrl}/broker/connections`, () => {});
-  await app.launchAs(user);
-  await expect(page.getByTestId('skeleton')).toBeVisible();
-  await captureScreen('today-loading');
-
-  await page.route(`${apiUrl}/broker/connections`, (route) => route.abort());
-  await page.reload();
-  await expect(app.getButton('Retry')).toBeVisible();
-  await captureScreen('today-error');
+test('loading and error', async ({ app, page, user }) => {
+  await captureLoadingAndError(page, '/broker/connections', 'today', () => app.launchAs(user));
 });
 
-test('no brokerage', async ({ app, captureScreen, page, user }) => {
+test('no brokerage', async ({ app, captureScreen, control, page, user }) => {
+  await control.advanceClock('one_minute');
   await app.launchAs(user);
   await expect(page.getByText('1 of 4 done')).toBeVisible();
   await captureScreen('today-no-brokerage');

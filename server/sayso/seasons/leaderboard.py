@@ -42,7 +42,7 @@ def count_scores_ahead(session: Session, score: SeasonScore) -> int:
         SeasonScore.xp == score.xp,
         tuple_(SeasonScore.attained_at, SeasonScore.user_id) < (score.attained_at, score.user_id),
     ).scalar_subquery()
-    return session.execute(select(higher_count + earlier_count)).scalar_one()
+    return sum(session.execute(select(higher_count, earlier_count)).one())
 
 
 def build_entry(rank: int, display_name: str, xp: int) -> LeaderboardEntry:

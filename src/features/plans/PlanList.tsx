@@ -14,6 +14,7 @@ import {
   describeCurrentPlan,
   describePaymentProblem,
   describePurchaseBlock,
+  isAwaitingPayment,
   listPlanFeatures,
 } from './plan-descriptions';
 import { PlanCard } from './PlanCard';
@@ -74,7 +75,7 @@ export function PlanList({ overview }: Props) {
           isPriceLoading={products.isPending}
           statusLabel={getStatusLabel(offer.plan)}
           highlighted={offer.plan === highlightedPlan}
-          disabled={!canCallStore || purchaseBlock !== null}
+          disabled={!canCallStore || purchaseBlock !== null || isAwaitingPayment(overview)}
           loading={subscribe.isPending && subscribe.variables.plan === offer.plan}
           onSubscribe={() => subscribe.mutate(offer)}
         />

@@ -45,6 +45,12 @@ export function describePaymentProblem({ entitlement }: PlanOverview): string | 
   return entitlement?.status === 'pending' ? plansText.awaitingPayment : null;
 }
 
+/** The store may yet charge for such a subscription, so a second one could be billed beside it. */
+export function isAwaitingPayment({ entitlement }: PlanOverview): boolean {
+  if (entitlement?.status === 'on_hold') return entitlement.renewalPlan !== null;
+  return entitlement?.status === 'pending';
+}
+
 /** Returns why nothing can be bought from deviceStore, or null if it can. */
 export function describePurchaseBlock(
   { entitlement, unavailableStores }: PlanOverview,

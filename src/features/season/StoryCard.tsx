@@ -13,7 +13,14 @@ import {
 
 import { formatCalendarDate } from './format-calendar-date';
 import { Medal } from './Medal';
-import { DecisionTile, StoryContext, StoryMark, StoryStat, StoryText } from './story-parts';
+import {
+  DecisionTile,
+  StoryBackdrop,
+  StoryContext,
+  StoryMark,
+  StoryStat,
+  StoryText,
+} from './story-parts';
 
 type Props = { summary: Schemas['DaySummary']; storyStyle: StoryStyle; width: number };
 
@@ -27,6 +34,7 @@ export function StoryCard({ summary, storyStyle, width }: Props) {
   return (
     <StoryContext value={{ palette, scale }}>
       <View style={styles.card} testID={`story-${storyStyle}`}>
+        <StoryBackdrop />
         <View style={styles.spreadRow}>
           <View style={styles.row}>
             <View style={styles.logo}>

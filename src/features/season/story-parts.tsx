@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use } from 'react';
-import { Text, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { storyText } from '@/i18n/season';
 import { fontFamilies } from '@/theme';
@@ -39,6 +39,35 @@ export function StoryText({ variant, color = 'text', ...textProps }: TextProps) 
         letterSpacing: letterSpacing * scale,
       }}
     />
+  );
+}
+
+const RING_RADII = [70, 140, 210, 280, 350];
+const RING_CENTERS = [
+  { cx: storyLayout.width - 60, cy: -110 },
+  { cx: 110, cy: storyLayout.height + 30 },
+];
+
+/** Scan rings, drawn in the margins that hold no content. */
+export function StoryBackdrop() {
+  const { palette } = use(StoryContext);
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${storyLayout.width} ${storyLayout.height}`}>
+        {RING_CENTERS.flatMap((center) =>
+          RING_RADII.map((radius) => (
+            <Circle
+              key={`${center.cx}-${radius}`}
+              {...center}
+              r={radius}
+              fill="none"
+              stroke={palette.surface}
+              strokeWidth={22}
+            />
+          )),
+        )}
+      </Svg>
+    </View>
   );
 }
 

@@ -3,8 +3,9 @@ import { createUser } from '@test/factories/account';
 import { createPlanOverview, createTraderOverview } from '@test/factories/plans';
 import { respondNever, respondWithError, type Routes } from '@test/fake-api';
 import { createFakeBilling, TRADER_PURCHASE } from '@test/fake-billing';
+import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Billing } from '@/services/billing';
 import { useConnectivityStore } from '@/stores/connectivity-store';
@@ -29,9 +30,9 @@ function renderPlans(routes: Routes = {}, billingOverrides: Partial<Billing> = {
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const waitForPrices = () => screen.findByText('24,99 € / month');
 
-async function pressButton(name: string | RegExp) {
+async function pressButtonAfterLoad(name: string | RegExp) {
   await waitForPrices();
-  fireEvent.press(getButton(name));
+  await pressButton(name);
 }
 
 describe('content', () => {
@@ -65,7 +66,7 @@ describe('content', () => {
     jest.mocked(getProducts).mockRejectedValueOnce(new Error('Store unreachable'));
     renderPlans({}, { getProducts });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await waitForPrices()).toBeVisible();
   });
@@ -73,7 +74,7 @@ describe('content', () => {
   test('leads a Trader without a live account to connect one', async () => {
     const { navigation } = renderPlans({ 'GET /me': createUser({ plan: 'trader' }) });
 
-    await pressButton(/Set up live trading/);
+    await pressButtonAfterLoad(/Set up live trading/);
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'ConnectBrokerage',
@@ -86,7 +87,7 @@ describe('Subscribe', () => {
   test('shows the plan that the server verified', async () => {
     const { api } = renderPlans();
 
-    await pressButton('Subscribe to Trader');
+    await pressButtonAfterLoad('Subscribe to Trader');
 
     expect(
       await within(screen.getByTestId('plan-trader')).findByText('Current plan'),
@@ -103,7 +104,7 @@ describe('Subscribe', () => {
   ])('tells the store whether %s is an upgrade', async (planName, productId, isUpgrade) => {
     const { billing } = renderPlans({ 'GET /plans': createTraderOverview() });
 
-    await pressButton(`Subscribe to ${planName}`);
+    await pressButtonAfterLoad(`Subscribe to ${planName}`);
 
     await screen.findByTestId('toast');
     expect(billing.purchase).toHaveBeenCalledWith(productId, { accountToken: 'user-1', isUpgrade });
@@ -112,7 +113,7 @@ describe('Subscribe', () => {
   test('a cancelled purchase sends and shows nothing', async () => {
     const { api } = renderPlans({}, { purchase: async () => ({ status: 'cancelled' }) });
 
-    await pressButton('Subscribe to Trader');
+    await pressButtonAfterLoad('Subscribe to Trader');
     await advanceTime(100);
 
     expect(api.getRequests(VERIFY_ROUTE)).toEqual([]);
@@ -122,7 +123,7 @@ describe('Subscribe', () => {
   test('a failed purchase asks to try again', async () => {
     renderPlans({}, { purchase: () => Promise.reject(new Error('Declined')) });
 
-    await pressButton('Subscribe to Trader');
+    await pressButtonAfterLoad('Subscribe to Trader');
 
     expect(await screen.findByText(/your plan hasn’t changed. Try again./)).toBeVisible();
   });
@@ -132,7 +133,7 @@ describe('Subscribe', () => {
       [VERIFY_ROUTE]: respondWithError(503, 'store_unavailable', 'Store is down.'),
     });
 
-    await pressButton('Subscribe to Trader');
+    await pressButtonAfterLoad('Subscribe to Trader');
 
     expect(await screen.findByText(/you won’t be charged twice/)).toBeVisible();
     expect(billing.finishPurchase).not.toHaveBeenCalled();
@@ -141,12 +142,13 @@ describe('Subscribe', () => {
   test('a slow purchase blocks a second one', async () => {
     renderPlans({ [VERIFY_ROUTE]: respondNever });
 
-    await pressButton('Subscribe to Trader');
+    await pressButtonAfterLoad('Subscribe to Trader');
 
     await waitFor(() => expect(getButton('Subscribe to Signals')).toBeDisabled());
   });
 
   test.each([
+    ['the store is retrying a payment', createTraderOverview({ status: 'on_hold' })],
     ['the other store bills the plan', createTraderOverview({ store: 'play_store' })],
     [
       'the server cannot verify this store',
@@ -175,7 +177,7 @@ describe('Restore Purchases', () => {
   test('restores the store’s subscription', async () => {
     renderPlans({}, { restore });
 
-    await pressButton('Restore Purchases');
+    await pressButtonAfterLoad('Restore Purchases');
 
     expect(await screen.findByText('Trader restored.')).toBeVisible();
   });
@@ -183,7 +185,7 @@ describe('Restore Purchases', () => {
   test('says when there is nothing to restore', async () => {
     renderPlans();
 
-    await pressButton('Restore Purchases');
+    await pressButtonAfterLoad('Restore Purchases');
 
     expect(await screen.findByText('This store account has no active subscription.')).toBeVisible();
   });
@@ -192,7 +194,7 @@ describe('Restore Purchases', () => {
     const refusal = respondWithError(409, 'purchase_already_linked', 'Linked to another account.');
     renderPlans({ [VERIFY_ROUTE]: refusal }, { restore });
 
-    await pressButton('Restore Purchases');
+    await pressButtonAfterLoad('Restore Purchases');
 
     expect(await screen.findByText('Linked to another account.')).toBeVisible();
   });
