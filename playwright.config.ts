@@ -38,7 +38,7 @@ export default defineConfig({
     {
       command: `.venv/bin/python -m dev ${serverOptions.join(' ')}`,
       cwd: 'server',
-      url: `${environment.controlUrl}/dev/state`,
+      url: `${environment.apiUrl}/ready`,
       reuseExistingServer: !process.env.CI,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
       timeout: 180_000,

@@ -1,5 +1,5 @@
-import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { captureLoadingAndError } from '../support/responses';
 
 test('empty log', async ({ page, app, user, captureScreen }) => {
   await app.launchAs(user, '/trades');
@@ -14,22 +14,14 @@ test('empty log', async ({ page, app, user, captureScreen }) => {
   await captureScreen('trades-calendar');
 });
 
-for (const [name, path] of [
-  ['trades', '/trades'],
-  ['event-detail', '/events/1'],
-]) {
-  test(`${name} loading and error`, async ({ page, app, user, captureScreen }) => {
-    const eventUrls = (url) => url.href.startsWith(`${apiUrl}/events`);
-    await page.route(eventUrls, () => {});
-    await app.launchAs(user, path);
-    await expect(page.getByTestId('skeleton').last()).toBeVisible();
-    await captureScreen(`${name}-loading`);
-    await page.route(eventUrls, (route) => route.abort());
-    await page.reload();
-    await expect(app.getButton('Retry')).toBeVisible();
-    await captureScreen(`${name}-error`);
-  });
-}
+test('loading and error', async ({ page, app, user }) => {
+  await captureLoadingAndError(page, '/events*', 'trades', () => app.launchAs(user, '/trades'));
+});
+
+test('detail loading and error', async ({ page, app, user }) => {
+  const path = '/events/1';
+  await captureLoadingAndError(page, path, 'event-detail', () => app.launchAs(user, path));
+});
 
 test('a finished trade', async ({ page, context, app, user, control, captureScreen }) => {
   await user.connectBrokerage();

@@ -1,16 +1,22 @@
 import type { Schemas } from '@/api/types';
-import { SignedAmount, Text } from '@/components';
+import { getAmountColor, Text } from '@/components';
+import { formatSignedMoney } from '@/lib/format-number';
+
+// Keeps a line from breaking between an amount and its sign.
+const WORD_JOINER = '\u2060';
 
 type Props = { event: Schemas['LogEventResponse'] };
 
-export function EventDescription({ event }: Props) {
+export function EventDescription({ event: { detail, realizedPl } }: Props) {
   return (
     <Text variant="label" color="textSecondary">
-      {event.detail}
-      {event.realizedPl !== null && (
+      {detail}
+      {realizedPl !== null && (
         <>
           {' · '}
-          <SignedAmount variant="label" amount={event.realizedPl} />
+          <Text variant="label" color={getAmountColor(realizedPl)} tabular>
+            {formatSignedMoney(realizedPl).replace('$', `${WORD_JOINER}$`)}
+          </Text>
         </>
       )}
     </Text>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Card, Text } from '@/components';
-import { formatRecentTime } from '@/lib/format-time';
+import { formatDate, formatTime } from '@/lib/format-time';
 import { spacing, useTheme } from '@/theme';
 
 import { EventDescription } from './EventDescription';
@@ -32,7 +32,7 @@ export function EventTimeline({ timeline, selectedEvent }: Props) {
               <EventDescription event={event} />
             </View>
             <Text variant="label" color="textSecondary" align="right" style={styles.time}>
-              {formatRecentTime(event.at, selectedEvent.at)}
+              {`${formatTime(event.at)}\n${formatDate(event.at)}`}
             </Text>
           </View>
         );
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   connector: { flex: 1, width: spacing.xxs },
   description: { flex: 1 },
   spaced: { paddingBottom: spacing.lg },
-  time: { maxWidth: '25%', paddingTop: spacing.xxs },
+  time: { paddingTop: spacing.xxs },
 });
