@@ -21,7 +21,7 @@ test('acceptance 1: Continue does nothing until the disclosure box is ticked', a
 test('a link cannot bypass the disclosure', async ({ page }) => {
   await page.goto('/SignIn');
 
-  await expect(page.getByText('Trade ideas, with the reasons')).toBeVisible();
+  await expect(page.getByText('Ideas, with reasons')).toBeVisible();
 });
 
 test('an accepted disclosure is not shown at the next launch', async ({ app, page }) => {

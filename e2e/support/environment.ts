@@ -8,8 +8,8 @@ export const databaseName = process.env.E2E_DATABASE_NAME ?? 'sayso_e2e';
 export const redisIndex = process.env.E2E_REDIS_INDEX ?? '1';
 
 export const appUrl = `http://localhost:${appPort}`;
-export const apiUrl = `http://127.0.0.1:${apiPort}`;
-export const controlUrl = `http://127.0.0.1:${controlPort}`;
+export const apiUrl = `http://localhost:${apiPort}`;
+export const controlUrl = `http://localhost:${controlPort}`;
 
 export function findChromium(): string {
   const path =

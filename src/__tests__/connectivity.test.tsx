@@ -102,6 +102,22 @@ test('refetches when a socket event reports a change', async () => {
   expect(await screen.findByText('Email verified')).toBeOnTheScreen();
 });
 
+test('refetches when a socket event overtakes the first response', async () => {
+  const outdatedUser = createUser({ emailVerified: false });
+  const { api } = renderApp({
+    launchUrl: 'sayso://verify-email',
+    routes: { 'GET /me': () => new Promise((resolve) => setTimeout(resolve, 3_000, outdatedUser)) },
+  });
+  await screen.findByRole('heading', { name: 'Verify email' });
+  await advanceTime(1_000);
+  api.setRoutes({ 'GET /me': createUser({ emailVerified: true }) });
+
+  act(() => getLatestSocket().sendServerEvent('account:update', { messageId: 'message-1' }));
+  await advanceTime(3_000);
+
+  expect(screen.getByText('Email verified')).toBeOnTheScreen();
+});
+
 test('discards live prices when the socket disconnects', async () => {
   await launchUnverified();
   act(() => getLatestSocket().sendServerEvent('price:update', { prices: { NVDA: '187.42' } }));

@@ -1,11 +1,11 @@
 export const brokerText = {
-  headerTitle: 'Brokerage',
+  headerTitle: 'Connect brokerage',
   title: 'Connect your brokerage',
   subtitle: 'Orders go to your own Alpaca account. Sayso never holds your money.',
   modeLabel: 'Trading mode',
   modes: {
-    paper: { title: 'Paper', subtitle: 'Simulated money, real prices. Free.' },
-    live: { title: 'Live', subtitle: 'Real money. Trader plan or higher.' },
+    paper: { title: 'Paper', subtitle: 'Simulated money. Free.' },
+    live: { title: 'Live', subtitle: 'Real money. Trader plans.' },
   },
   noticeTitle: 'What you’re allowing',
   connect: 'Connect',
@@ -18,7 +18,7 @@ export const brokerText = {
 
   liveBlocks: {
     unavailable: 'Live trading isn’t available yet. Paper trading works as usual.',
-    plan: 'Live trading needs the Trader or Trader Pro plan.',
+    plan: 'Live trading needs Trader or Trader Pro.',
     email: 'Verify your email first, so we can alert you if a stop needs attention.',
   },
   seePlans: 'See plans',

@@ -1,8 +1,8 @@
 export const onboardingText = {
   slides: {
     scan: {
-      title: 'Trade ideas, with the reasons',
-      body: 'Sayso scans US stocks every minute the market is open, and shows you why each one was picked.',
+      title: 'Ideas, with reasons',
+      body: 'Sayso scans US stocks every market minute, proposes trades and shows you why.',
     },
     swipe: {
       title: 'You make every call',

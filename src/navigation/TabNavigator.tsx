@@ -15,8 +15,6 @@ import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const UnregisteredTab = () => null;
-
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
     title,

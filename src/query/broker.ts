@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createTimeoutFetch, unwrapResponse } from '@/api/client';
 import type { Schemas, TradingMode } from '@/api/types';
@@ -45,6 +45,13 @@ export function useEquityHistory(connection: Schemas['BrokerageAccount']) {
   });
 }
 
+/** The previous mode's figures must never appear under the new mode's badge. */
+function resetModeQueries(queryClient: QueryClient): void {
+  const { broker, events, positions, signals } = queryKeys;
+  const modeKeys = [broker.account, broker.equityHistory, events.all, positions.all, signals.all];
+  for (const queryKey of modeKeys) void queryClient.resetQueries({ queryKey });
+}
+
 export function useCompleteConnection() {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -56,6 +63,7 @@ export function useCompleteConnection() {
           fetch: createTimeoutFetch(COMPLETE_CONNECTION_TIMEOUT_MS),
         }),
       ),
+    onSuccess: () => resetModeQueries(queryClient),
     // After a timeout the server may still have stored the connection.
     onSettled: () => void queryClient.invalidateQueries(),
   });
@@ -68,17 +76,7 @@ export function useSwitchMode() {
     mutationFn: (body: Schemas['ModeRequest']) => unwrapResponse(api.PUT('/broker/mode', { body })),
     onSuccess(connections) {
       queryClient.setQueryData(queryKeys.broker.connections, connections);
-      // The previous mode's figures must never appear under the new mode's badge.
-      const { broker, events, positions, signals } = queryKeys;
-      for (const queryKey of [
-        broker.account,
-        broker.equityHistory,
-        events.all,
-        positions.all,
-        signals.all,
-      ]) {
-        void queryClient.resetQueries({ queryKey });
-      }
+      resetModeQueries(queryClient);
     },
     onSettled: () => void queryClient.invalidateQueries(),
   });

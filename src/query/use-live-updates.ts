@@ -1,4 +1,4 @@
-import { type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { openSocket } from '@/api/socket';
@@ -21,6 +21,16 @@ const STALE_KEYS_BY_EVENT: Partial<Record<SocketEventName, QueryKey[]>> = {
   'account:update': [EVERY_QUERY],
 };
 
+/** Invalidation joins a first load in flight, whose response can predate the change. */
+async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const firstLoadCount = queryClient.isFetching({
+    queryKey,
+    predicate: (query) => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+  if (firstLoadCount > 0) await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Keeps the cache current from the socket while the app is online and in the foreground. */
 export function useLiveUpdates(): void {
   const queryClient = useQueryClient();
@@ -35,7 +45,7 @@ export function useLiveUpdates(): void {
       baseUrl: apiBaseUrl,
       token,
       // Events sent while the socket was disconnected are not replayed.
-      onConnect: () => void queryClient.invalidateQueries(),
+      onConnect: () => void refreshQueries(queryClient, EVERY_QUERY),
       onConnectionLost() {
         clearPrices();
         // The response distinguishes an unreachable server from a revoked session.
@@ -52,7 +62,7 @@ export function useLiveUpdates(): void {
     () =>
       subscribeToSocketEvents((name) => {
         for (const queryKey of STALE_KEYS_BY_EVENT[name] ?? []) {
-          void queryClient.invalidateQueries({ queryKey });
+          void refreshQueries(queryClient, queryKey);
         }
       }),
     [queryClient],

@@ -6,7 +6,7 @@ import { useConnectivity } from './use-connectivity';
 
 const PROBE_INTERVAL_MS = 5_000;
 
-/** Polls one cheap query while the server or brokerage is down, then refetches everything. */
+/** Polls while the server or brokerage is down, then refetches everything. */
 export function useOutageRecovery(): void {
   const queryClient = useQueryClient();
   const { unreachable } = useConnectivity();
@@ -18,10 +18,10 @@ export function useOutageRecovery(): void {
     if (!hadOutageRef.current) return;
 
     const timer = setInterval(() => {
-      void queryClient.refetchQueries(
-        { queryKey: queryKeys.broker.connections },
-        { cancelRefetch: false },
-      );
+      // Reading the account makes the server try the brokerage again.
+      for (const queryKey of [queryKeys.broker.connections, queryKeys.broker.account]) {
+        void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+      }
     }, PROBE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [queryClient, unreachable]);

@@ -18,6 +18,7 @@ export function SignInScreen() {
     <Screen
       footer={
         <>
+          {isSessionExpired && <Banner icon="log-out" message={authText.sessionExpired} />}
           <Button label={authText.signIn} onPress={() => setIsSheetOpen(true)} />
           <Text variant="label" color="textSecondary" align="center" style={styles.riskNotice}>
             {authText.riskNotice}
@@ -25,7 +26,6 @@ export function SignInScreen() {
         </>
       }
     >
-      {isSessionExpired && <Banner icon="log-out" message={authText.sessionExpired} />}
       <View style={styles.brand}>
         <Logo size={LOGO_SIZE} />
         <Text variant="display" role="heading" style={styles.appName}>

@@ -52,8 +52,8 @@ export function SignUpForm({ email, onEmailChange, onStepChange, onSession }: Au
         onSubmitEditing={submitForm}
       />
       <Button label={authText.signUp} loading={isSubmitting} onPress={submitForm} />
-      <Button variant="text" label={authText.backToSignIn} onPress={() => onStepChange('signIn')} />
       <LegalLinks introduction={authText.signUpAgreement} />
+      <Button variant="text" label={authText.backToSignIn} onPress={() => onStepChange('signIn')} />
     </>
   );
 }

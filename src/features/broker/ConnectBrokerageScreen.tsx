@@ -34,7 +34,9 @@ export function ConnectBrokerageScreen({ navigation, route }: RootScreenProps<'C
     route,
   });
   const [mode, setMode] = useState<TradingMode>(route.params?.mode === 'live' ? 'live' : 'paper');
-  const liveBlock = mode === 'live' && user ? findLiveBlock(user) : null;
+  // Renewing a link has no requirements, so that live positions stay manageable after a plan lapses.
+  const isRenewal = connectionsQuery.data?.connections.some((existing) => existing.mode === mode);
+  const liveBlock = mode === 'live' && user && !isRenewal ? findLiveBlock(user) : null;
   // Directly after sign-in this is the only screen on the stack.
   const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
 
@@ -71,9 +73,11 @@ export function ConnectBrokerageScreen({ navigation, route }: RootScreenProps<'C
         </>
       }
     >
-      <Text variant="headline" role="heading">
-        {brokerText.title}
-      </Text>
+      {isFirstScreen && (
+        <Text variant="headline" role="heading">
+          {brokerText.title}
+        </Text>
+      )}
       <Text color="textSecondary">{brokerText.subtitle}</Text>
       <QueryState query={connectionsQuery}>
         {({ notice }) => (
@@ -89,7 +93,7 @@ export function ConnectBrokerageScreen({ navigation, route }: RootScreenProps<'C
                 />
               ))}
             </View>
-            <ListGroup plain>
+            <ListGroup>
               <ListRow icon="shield" title={brokerText.noticeTitle} subtitle={notice} />
               <ListRow icon="link" {...brokerText.optionalConnection} />
             </ListGroup>
@@ -102,5 +106,5 @@ export function ConnectBrokerageScreen({ navigation, route }: RootScreenProps<'C
 
 const styles = StyleSheet.create({
   contentWithoutHeader: { paddingTop: spacing.xl },
-  modes: { gap: spacing.sm, marginTop: spacing.xs },
+  modes: { gap: spacing.sm, marginVertical: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Checkbox, Logo, Screen, Text } from '@/components';
 import { disclosureText } from '@/i18n/onboarding';
@@ -16,18 +16,11 @@ export function DisclosureScreen() {
     <Screen
       contentStyle={styles.content}
       footer={
-        <>
-          <Checkbox
-            label={disclosureText.acknowledge}
-            value={isAcknowledged}
-            onChange={setIsAcknowledged}
-          />
-          <Button
-            label={disclosureText.continue}
-            disabled={!isAcknowledged}
-            onPress={acceptDisclosure}
-          />
-        </>
+        <Button
+          label={disclosureText.continue}
+          disabled={!isAcknowledged}
+          onPress={acceptDisclosure}
+        />
       }
     >
       <Logo />
@@ -36,10 +29,19 @@ export function DisclosureScreen() {
       </Text>
       <Text color="textSecondary">{disclosureText.subtitle}</Text>
       <DisclosureList />
+      {/* Not in the footer: on a small screen, reaching the box scrolls the whole text into view. */}
+      <View style={styles.acknowledgement}>
+        <Checkbox
+          label={disclosureText.acknowledge}
+          value={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xl },
+  content: { paddingTop: spacing.xl, paddingBottom: 0 },
+  acknowledgement: { marginTop: 'auto' },
 });

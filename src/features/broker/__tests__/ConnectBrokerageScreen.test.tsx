@@ -1,9 +1,10 @@
 import { advanceTime, openLink } from '@test/device-events';
 import { createConnection, createConnectionList, createUser } from '@test/factories/account';
 import { respondWithError } from '@test/fake-api';
+import { pressButton } from '@test/press-button';
 import { renderApp } from '@test/render-app';
 import { renderScreen } from '@test/render-screen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ConnectBrokerageScreen } from '../ConnectBrokerageScreen';
 
@@ -42,11 +43,6 @@ async function launchAtConnectScreen(redirectUrl: string | null) {
   return api;
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
-}
-
 describe('paper mode', () => {
   test('is preselected', async () => {
     await renderConnectScreen();
@@ -72,6 +68,7 @@ describe('paper mode', () => {
     await renderConnectScreen({ redirectUrl: null });
 
     await pressButton('Connect');
+    await advanceTime(1_000);
 
     expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
   });
@@ -82,7 +79,7 @@ describe('paper mode', () => {
     await pressButton('Connect');
 
     expect(
-      screen.getByText('Alpaca didn’t grant access, so nothing was connected.'),
+      await screen.findByText('Alpaca didn’t grant access, so nothing was connected.'),
     ).toBeOnTheScreen();
   });
 
@@ -121,11 +118,23 @@ describe('live mode', () => {
     expect(screen.getByRole('button', { name: 'Connect' })).toBeDisabled();
   });
 
+  test('can renew an expired link after the plan has lapsed', async () => {
+    const connections = createConnectionList([createConnection({ mode: 'live', status: 'error' })]);
+
+    await renderConnectScreen({
+      params: { mode: 'live' },
+      routes: { 'GET /me': createUser({ plan: 'none' }), 'GET /broker/connections': connections },
+    });
+
+    expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
+  });
+
   test('sends nothing when the second confirmation is cancelled', async () => {
     const { api } = await renderLiveMode(createUser({ plan: 'trader' }));
 
     await pressButton('Connect');
     await pressButton('Cancel');
+    await advanceTime(1_000);
 
     expect(api.getRequests('POST /broker/connect')).toEqual([]);
   });
@@ -149,6 +158,7 @@ describe('the return link', () => {
   test('connects when it arrives after the sheet reported a dismissal', async () => {
     await launchAtConnectScreen(null);
     await pressButton('Connect');
+    await advanceTime(1_000);
 
     await openLink(REDIRECT_URL);
 
@@ -158,6 +168,7 @@ describe('the return link', () => {
   test('connects once when the sheet also returns it', async () => {
     const api = await launchAtConnectScreen(REDIRECT_URL);
     await pressButton('Connect');
+    await advanceTime(1_000);
 
     await openLink(REDIRECT_URL);
     await advanceTime(1_000);
