@@ -94,7 +94,7 @@ def refresh_session_bars(runtime: Runtime, day: TradingDay, now: datetime) -> Se
 
 
 def load_recent_bars(runtime: Runtime, day: TradingDay, now: datetime) -> SessionBars:
-    """Prefer the last scan's bars, so that users' requests never spend the provider's quota."""
+    """Prefer the last scan's bars, so that users do not exhaust the provider's rate limit."""
     bars = read_cached_bars(runtime, day)
     if bars and now - bars.get_bar_end(bars.minutes.column_count - 1) <= MAX_CACHED_BAR_AGE:
         return bars

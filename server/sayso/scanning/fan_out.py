@@ -11,6 +11,7 @@ from sayso.core.runtime import Runtime
 from sayso.core.settings import Settings
 from sayso.core.task_queue import TaskCall
 from sayso.market_data.calendar import get_market_status
+from sayso.scanning.market_rules import check_market_hours
 from sayso.scanning.models import FanOutBatch
 from sayso.signals.locking import lock_users
 from sayso.signals.models import SIGNAL_LIFETIME, Candidate
@@ -54,10 +55,9 @@ def run_fan_out(runtime: Runtime) -> None:
 
 def fan_out_next_batch(runtime: Runtime) -> bool:
     """Return False if no batch was left. A failure rolls back, which restores the batch."""
-    accepts_signals = get_market_status(runtime).accepts_signals
     with runtime.session_factory.begin() as session:
         batch = claim_batch(session)
-        if batch is not None and accepts_signals:
+        if batch is not None:
             propose_candidates(
                 runtime,
                 session,
@@ -80,9 +80,8 @@ def claim_batch(session: Session) -> FanOutBatch | None:
 
 def propose_recent_candidates(runtime: Runtime, user_id: uuid.UUID) -> None:
     """Offer the last five minutes' candidates to a user whose account has just changed."""
-    if get_market_status(runtime).accepts_signals:
-        with runtime.session_factory.begin() as session:
-            propose_candidates(runtime, session, User.id == user_id, candidate_condition=true())
+    with runtime.session_factory.begin() as session:
+        propose_candidates(runtime, session, User.id == user_id, candidate_condition=true())
 
 
 def propose_candidates(
@@ -92,7 +91,10 @@ def propose_candidates(
     candidate_condition: ColumnElement[bool],
 ) -> None:
     user_ids = lock_users(session, user_condition)
-    now = runtime.clock.get_time()
+    market = get_market_status(runtime)
+    if check_market_hours(market):
+        return
+    now = market.at
     # Best first, so that the last of a quota goes to the best candidate.
     candidates = session.scalars(
         select(Candidate)

@@ -69,7 +69,8 @@ class CandidateOutcome(Base):
     confidence: Mapped[float]
     is_recheck: Mapped[bool]
 
-    # The start of the first bar that has not been applied. None when no bar is left to apply.
+    # Bars before this time need no more work. A stopped trade skips ahead to its fifth close, and
+    # after that close the value is None.
     next_bar_at: Mapped[datetime | None]
     fill_price: Mapped[float | None]
     last_price: Mapped[float | None]

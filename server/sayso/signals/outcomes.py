@@ -50,6 +50,17 @@ def follow_outcomes(runtime: Runtime) -> None:
         trades_by_hour[trade.next_bar_at.replace(minute=0)].append(trade)
     for trades in trades_by_hour.values():
         advance_trades(runtime, trades, settled_at)
+    finalize_stopped_trades(runtime, settled_at)
+    invalidate_engine_record(runtime)
+
+
+def finalize_stopped_trades(runtime: Runtime, settled_at: datetime) -> None:
+    with runtime.session_factory.begin() as session:
+        session.execute(
+            update(CandidateOutcome)
+            .where(CandidateOutcome.next_bar_at <= settled_at, CandidateOutcome.net_r.is_not(None))
+            .values(next_bar_at=None)
+        )
 
 
 def list_open_trades(runtime: Runtime, settled_at: datetime) -> list[OpenTrade]:
@@ -57,7 +68,7 @@ def list_open_trades(runtime: Runtime, settled_at: datetime) -> list[OpenTrade]:
         rows = session.execute(
             select(Candidate, CandidateOutcome)
             .join(CandidateOutcome)
-            .where(CandidateOutcome.next_bar_at <= settled_at)
+            .where(CandidateOutcome.next_bar_at <= settled_at, CandidateOutcome.net_r.is_(None))
         ).all()
     return [
         OpenTrade(
@@ -119,9 +130,13 @@ def apply_bars(
     runtime: Runtime, trade: OpenTrade, bars: Sequence[Bar], settled_at: datetime
 ) -> None:
     progress = advance_trade(trade.plan, trade.progress, bars, settled_at)
-    # A symbol that never traded again ends without an outcome.
-    has_ended = progress.outcome is not None or settled_at >= trade.plan.fifth_close_at
-    next_bar_at = bars[-1].starts_at + ONE_MINUTE if bars else trade.next_bar_at
+    fifth_close_at = trade.plan.fifth_close_at
+    if settled_at >= fifth_close_at:
+        next_bar_at = None
+    elif progress.outcome:
+        next_bar_at = fifth_close_at
+    else:
+        next_bar_at = bars[-1].starts_at + ONE_MINUTE if bars else trade.next_bar_at
     with runtime.session_factory.begin() as session:
         session.execute(
             update(CandidateOutcome)
@@ -131,11 +146,9 @@ def apply_bars(
                 CandidateOutcome.next_bar_at == trade.next_bar_at,
             )
             .values(
-                next_bar_at=None if has_ended else next_bar_at,
+                next_bar_at=next_bar_at,
                 fill_price=progress.fill_price,
                 last_price=progress.last_price,
                 **(vars(progress.outcome) if progress.outcome else {}),
             )
         )
-    if progress.outcome:
-        invalidate_engine_record(runtime)

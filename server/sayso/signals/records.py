@@ -8,12 +8,13 @@ from enum import StrEnum
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Integer, cast, func, select
+from sqlalchemy import ColumnElement, Integer, and_, cast, func, select
 from sqlalchemy.orm import Session
 
 from sayso.core.runtime import Runtime
 from sayso.engine import Setup
 from sayso.signals.models import CandidateOutcome, Signal, SignalState
+from sayso.signals.withdrawal import TIMEOUT_REASON
 
 # A rate from fewer results is mostly chance, so none is reported.
 MIN_SAMPLE_SIZE = 30
@@ -78,7 +79,9 @@ TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
     func.count().filter(CandidateOutcome.net_r > 0),
     func.sum(CandidateOutcome.net_r),
 )
-HAS_ENDED = CandidateOutcome.net_r.is_not(None)
+# A trade counts only after its fifth close. Losses end early, at their stop, and gains never do,
+# so counting each trade as it ends would understate the win rate.
+IS_FINAL = and_(CandidateOutcome.net_r.is_not(None), CandidateOutcome.next_bar_at.is_(None))
 
 
 def load_engine_record(runtime: Runtime, session: Session) -> EngineRecord:
@@ -99,7 +102,7 @@ def compute_engine_record(session: Session) -> EngineRecord:
     confidence_percent = cast(CandidateOutcome.confidence * 100, Integer)
     rows = session.execute(
         select(CandidateOutcome.setup, confidence_percent, *TOTAL_COLUMNS)
-        .where(HAS_ENDED, ~CandidateOutcome.is_recheck)
+        .where(IS_FINAL, ~CandidateOutcome.is_recheck)
         .group_by(CandidateOutcome.setup, confidence_percent)
     )
     totals_by_setup = dict.fromkeys(Setup, OutcomeTotals())
@@ -113,10 +116,19 @@ def compute_engine_record(session: Session) -> EngineRecord:
 def load_decision_totals(
     session: Session, user_id: uuid.UUID
 ) -> dict[DecisionGroup, OutcomeTotals]:
+    # Connecting withdraws sample signals and proposes them again; they must not count twice.
+    is_withdrawn_sample = and_(
+        Signal.connection_id.is_(None), Signal.reason.is_not(None), Signal.reason != TIMEOUT_REASON
+    )
     rows = session.execute(
         select(Signal.state, *TOTAL_COLUMNS)
         .join_from(Signal, CandidateOutcome, CandidateOutcome.candidate_id == Signal.candidate_id)
-        .where(Signal.user_id == user_id, Signal.state != SignalState.PENDING, HAS_ENDED)
+        .where(
+            Signal.user_id == user_id,
+            Signal.state != SignalState.PENDING,
+            ~is_withdrawn_sample,
+            IS_FINAL,
+        )
         .group_by(Signal.state)
     )
     totals_by_group = dict.fromkeys(DecisionGroup, OutcomeTotals())

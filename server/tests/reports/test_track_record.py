@@ -81,6 +81,13 @@ def test_proposals_are_grouped_by_the_users_decision(client, session, user):
     } == {"approved": (1, 2), "skipped": (1, 1), "expired": (0, 1)}
 
 
+def test_sample_signal_withdrawn_by_connecting_is_not_counted(client, session, user):
+    [candidate] = create_ended_candidates(session, [1])
+    create_signal(session, user, candidate=candidate, state=SignalState.EXPIRED, reason="Connected")
+
+    assert get_section(client, "decisions", "decision")["expired"]["record"]["sampleSize"] == 0
+
+
 def test_setup_with_29_results_has_no_rate(client, session):
     create_ended_candidates(session, [1] * 29, setup=Setup.GAP_UP)
 

@@ -108,10 +108,13 @@ def test_symbol_that_never_trades_is_abandoned_without_a_result(bars, follow_unt
     assert (outcome.next_bar_at, outcome.net_r) == (None, None)
 
 
-def test_new_outcome_replaces_the_cached_record(runtime, session, bars, follow_until):
-    load_engine_record(runtime, session)
+def test_stopped_trade_joins_the_record_after_its_fifth_close(runtime, session, bars, follow_until):
     bars.append(build_bar(12, 11, 0, 97, low=95))
+    sample_sizes = []
 
-    follow_until(12, 12, 0)
+    for day in [15, 18]:
+        follow_until(day, 17, 0)
+        totals = load_engine_record(runtime, session).totals_by_setup["opening_volume"]
+        sample_sizes.append(totals.sample_size)
 
-    assert load_engine_record(runtime, session).totals_by_setup["opening_volume"].sample_size == 1
+    assert sample_sizes == [0, 1]

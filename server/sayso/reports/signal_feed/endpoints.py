@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from sayso.core.dependencies import CurrentRuntime, DatabaseSession
+from sayso.core.dependencies import BROKERAGE_SLOT, CurrentRuntime, DatabaseSession
 from sayso.reports.signal_feed.details import describe_signal
 from sayso.reports.signal_feed.feed import build_signal_feed
 from sayso.reports.signal_feed.schemas import SignalFeed, SignalResponse
@@ -31,7 +31,7 @@ def get_signal(
     return describe_signal(runtime, session, user.id, signal_id, qty)
 
 
-@router.post("/{signalId}/check-again")
+@router.post("/{signalId}/check-again", dependencies=[BROKERAGE_SLOT])
 def check_signal_again(
     signal_id: SignalId, user: CurrentUser, runtime: CurrentRuntime, session: DatabaseSession
 ) -> SignalResponse:

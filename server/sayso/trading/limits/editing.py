@@ -12,6 +12,7 @@ from sayso.core.errors import InvalidInputError
 from sayso.core.money import round_to_cents
 from sayso.core.settings import Settings
 from sayso.engine import get_company_name
+from sayso.engine.context import REGULAR_OPEN
 from sayso.market_data.calendar import SESSION_EDGE_DURATION
 from sayso.signals.locking import lock_users
 from sayso.signals.universe import get_scan_symbols
@@ -29,7 +30,6 @@ from sayso.trading.limits.trader_state import TraderState, load_trader_state
 from sayso.trading.limits.user_limits import Schedule, load_user_limits, store_user_limits
 from sayso.users.models import User
 
-REGULAR_OPEN = time(9, 30, tzinfo=NEW_YORK)
 REGULAR_CLOSE = time(16, tzinfo=NEW_YORK)
 
 

@@ -16,6 +16,7 @@ from sayso.billing.plans import PLAN_CAPABILITIES, Plan
 from sayso.broker.models import BrokerConnection, ConnectionStatus
 from sayso.core.clock import get_new_york_date
 from sayso.core.database import match_any_id
+from sayso.core.errors import UnauthorizedError
 from sayso.core.trading_mode import TradingMode
 from sayso.signals.models import Candidate, Signal
 from sayso.signals.sizing import SAMPLE_EQUITY, compute_quantity
@@ -25,6 +26,25 @@ from sayso.trading.limits.user_limits import UserLimits, load_user_limits
 from sayso.users.models import User
 
 SymbolsByConnection = dict[uuid.UUID | None, Sequence[str]]
+
+USER_ACCOUNT_QUERY = select(
+    User.id.label("user_id"),
+    User.active_mode,
+    User.email_verified_at.is_not(None).label("is_email_verified"),
+    BrokerConnection.id.label("connection_id"),
+    BrokerConnection.status,
+    BrokerConnection.equity,
+    BrokerConnection.last_equity,
+    BrokerConnection.buying_power,
+    BrokerConnection.occupied_symbols,
+).outerjoin(
+    BrokerConnection,
+    and_(
+        BrokerConnection.user_id == User.id,
+        BrokerConnection.mode == User.active_mode,
+        BrokerConnection.status != ConnectionStatus.REVOKED,
+    ),
+)
 
 
 @dataclass(frozen=True)
@@ -82,7 +102,11 @@ class TraderState:
 
 
 def load_trader_state(session: Session, user_id: uuid.UUID, now: datetime) -> TraderState:
-    return load_trader_states(session, [user_id], now)[0]
+    traders = load_trader_states(session, [user_id], now)
+    if not traders:
+        # The account was deleted after the request was authenticated.
+        raise UnauthorizedError
+    return traders[0]
 
 
 def load_trader_states(
@@ -116,26 +140,6 @@ def load_trader_states(
         )
         for row in rows
     ]
-
-
-USER_ACCOUNT_QUERY = select(
-    User.id.label("user_id"),
-    User.active_mode,
-    User.email_verified_at.is_not(None).label("is_email_verified"),
-    BrokerConnection.id.label("connection_id"),
-    BrokerConnection.status,
-    BrokerConnection.equity,
-    BrokerConnection.last_equity,
-    BrokerConnection.buying_power,
-    BrokerConnection.occupied_symbols,
-).outerjoin(
-    BrokerConnection,
-    and_(
-        BrokerConnection.user_id == User.id,
-        BrokerConnection.mode == User.active_mode,
-        BrokerConnection.status != ConnectionStatus.REVOKED,
-    ),
-)
 
 
 def build_account(row: Row[*tuple[Any, ...]], exposure: Exposure) -> Account:
