@@ -9,12 +9,13 @@ export const limitsText = {
     title: 'Risk',
     account: { paper: 'Paper account', live: 'Live account' },
     positions: 'Open positions',
-    positionsHint: 'The most you hold at once',
+    positionsHint: 'Most held at once',
     positionsUsage: (count: number, limit: number) => `${count} of ${limit} open`,
     dailyLoss: 'Daily loss',
-    dailyLossHint: 'Realised, as a share of equity',
+    dailyLossHint: 'Percent of equity',
     dailyLossUsage: (loss: string, limit: string) => `${loss} of ${limit} today`,
-    dailyLossEffect: 'Reaching the daily loss pauses proposals until the next trading day.',
+    dailyLossEffect:
+      'When the day’s realised losses reach the limit, proposals pause until the next trading day.',
   },
 
   schedule: {

@@ -7,13 +7,13 @@ export const trackRecordText = {
   views: { user: 'Your results', engine: 'The engine' },
   hypothetical: 'HYPOTHETICAL',
   hypotheticalMeaning:
-    'Hypothetical results follow each proposal to its stop or its fifth close, after costs, whether or not anyone bought it.',
+    'Hypothetical results follow each proposal to its stop or its fifth close, after costs, whether or not anyone bought it. Each counts after its fifth day.',
   disclaimer: 'Past results don’t predict future ones. Not financial advice.',
 
   empty: {
     title: 'No results yet',
     message:
-      'A result appears when you close a position, or when a proposal reaches its stop or its fifth trading day.',
+      'A trade appears here when it closes, and every proposal after its fifth trading day.',
     action: 'See the engine’s record',
   },
 

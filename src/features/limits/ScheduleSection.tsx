@@ -52,8 +52,8 @@ export function ScheduleSection({ schedule, proposalWindow, disabled, onChange }
             icon="clock"
             title={schedule ? text.chosenHours : text.allHours}
             subtitle={text.range(formatMinuteOfDay(startMinute), formatMinuteOfDay(endMinute))}
-            disabled={disabled}
-            onPress={() => setIsEditing(true)}
+            // Not faded when disabled, because the row still has to be read.
+            onPress={disabled ? undefined : () => setIsEditing(true)}
           />
           <View style={styles.timeline}>
             <ScheduleTimeline localWindow={localWindow} range={range} />
