@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime } from './device-events';
+import { pressButton } from './press-button';
 
 const RESPONSE_TIME_MS = 10;
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+export async function pressButtonAndWait(name: string | RegExp) {
+  await pressButton(name);
   await advanceTime(RESPONSE_TIME_MS);
 }
 

@@ -1,19 +1,13 @@
-import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { captureLoadingAndError } from '../support/responses';
 
 test.beforeEach(({ user }) => user.connectBrokerage());
 
-test('loading, error and empty', async ({ page, app, user, captureScreen }) => {
-  await page.route(`${apiUrl}/positions`, () => {});
+test('loading and error', ({ page, app, user }) =>
+  captureLoadingAndError(page, '/positions', 'positions', () => app.launchAs(user, '/positions')));
+
+test('no positions', async ({ page, app, user, captureScreen }) => {
   await app.launchAs(user, '/positions');
-  await expect(page.getByTestId('skeleton')).toBeVisible();
-  await captureScreen('positions-loading');
-  await page.route(`${apiUrl}/positions`, (route) => route.abort());
-  await page.reload();
-  await expect(app.getButton('Retry')).toBeVisible();
-  await captureScreen('positions-error');
-  await page.unroute(`${apiUrl}/positions`);
-  await page.reload();
   await expect(page.getByText('No open positions')).toBeVisible();
   await captureScreen('positions-empty');
 });

@@ -14,6 +14,8 @@ import { Text } from './Text';
 type Props = {
   visible: boolean;
   title: string;
+  /** Shown above the title. */
+  badge?: ReactNode;
   /** The consequence of confirming. */
   message: string;
   confirmLabel: string;
@@ -30,6 +32,7 @@ type Props = {
 export function ConfirmDialog({
   visible,
   title,
+  badge,
   message,
   confirmLabel,
   cancelLabel = commonText.cancel,
@@ -62,6 +65,7 @@ export function ConfirmDialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
+            {badge ? <View style={styles.badge}>{badge}</View> : null}
             <Text variant="title" role="heading">
               {title}
             </Text>
@@ -101,6 +105,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     borderRadius: radii.sheet,
   },
+  badge: { alignSelf: 'flex-start' },
   content: { gap: spacing.md },
   actions: { gap: spacing.xs },
 });

@@ -8,5 +8,14 @@ type Props = { name: IconName; size?: keyof typeof iconSizes; color?: ColorName 
 
 export function Icon({ name, size = 'md', color = 'textSecondary' }: Props) {
   const { colors } = useTheme();
-  return <Feather name={name} size={iconSizes[size]} color={colors[color]} aria-hidden />;
+  // The glyph is empty until its font has loaded; minWidth keeps the layout still meanwhile.
+  return (
+    <Feather
+      style={{ minWidth: iconSizes[size] }}
+      name={name}
+      size={iconSizes[size]}
+      color={colors[color]}
+      aria-hidden
+    />
+  );
 }

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '@/theme';
+import { sizes, spacing, useTheme } from '@/theme';
 
 import { useRefreshControl } from './use-refresh-control';
 
@@ -34,6 +34,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const scrollsUnderFooter = contentHeight - viewportHeight > styles.scrollContent.paddingBottom;
+  const footerBorderColor = scrollsUnderFooter ? colors.border : colors.background;
 
   return (
     <View
@@ -53,6 +57,8 @@ export function Screen({
           <ScrollView
             testID="screen-scroll-view"
             refreshControl={refreshControl}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
           >
@@ -61,7 +67,9 @@ export function Screen({
         ) : (
           <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: footerBorderColor }]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -72,6 +80,7 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
   footer: {
+    borderTopWidth: sizes.border,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
@@ -11,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { commonText } from '@/i18n/common';
-import { springs, timings } from '@/motion';
+import { durations, springs, timings } from '@/motion';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Overlay } from './Overlay';
@@ -51,7 +52,7 @@ function OpenSheet({ onDismiss, title, badge, children, footer, testID }: Omit<P
   function finishDismissal() {
     onDismiss();
     // Visible only if the owner keeps the sheet open, for example to ask about unsaved text.
-    translateY.set(withSpring(0, springs.reset));
+    translateY.set(withDelay(durations.standard, withTiming(0, timings.standard)));
   }
 
   function startDismissal() {

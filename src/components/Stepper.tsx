@@ -16,6 +16,8 @@ type Props = {
   step?: number;
   onChange: (value: number) => void;
   formatValue?: (value: number) => string;
+  /** The value's minimum width, which keeps the buttons still as its text changes. */
+  valueWidth?: number;
   disabled?: boolean;
 };
 
@@ -27,6 +29,7 @@ export function Stepper({
   step = 1,
   onChange,
   formatValue = String,
+  valueWidth = spacing.xxl,
   disabled = false,
 }: Props) {
   function changeValue(difference: number) {
@@ -42,7 +45,13 @@ export function Stepper({
         disabled={disabled || value <= min}
         onPress={() => changeValue(-step)}
       />
-      <Text variant="heading" align="center" tabular aria-live="polite" style={styles.value}>
+      <Text
+        variant="heading"
+        align="center"
+        tabular
+        aria-live="polite"
+        style={{ minWidth: valueWidth }}
+      >
         {formatValue(value)}
       </Text>
       <IconButton
@@ -57,5 +66,4 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  value: { minWidth: spacing.xxl },
 });

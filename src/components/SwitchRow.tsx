@@ -23,7 +23,7 @@ const THUMB_TRAVEL = 20;
 
 /** A row that is one switch: pressing any part of it toggles the value. */
 export function SwitchRow({ value, onChange, disabled = false, testID, ...rowProps }: Props) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(value ? THUMB_TRAVEL : 0, timings.fast) },
@@ -33,7 +33,8 @@ export function SwitchRow({ value, onChange, disabled = false, testID, ...rowPro
   const trackColors = value
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.input, borderColor: colors.textSecondary };
-  const thumbColor = value ? colors.onAccent : colors.textSecondary;
+  const activeThumbColor = isDark ? colors.text : colors.panel;
+  const thumbColor = value ? activeThumbColor : colors.textSecondary;
 
   function toggleValue() {
     playSelectionHaptic();

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations } from '@/motion';
+import { durations, timings } from '@/motion';
 import { shadows, spacing } from '@/theme';
 
 import { Card } from './Card';
@@ -22,20 +22,28 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   const { icon, color, timeoutMs } = TOAST_KINDS[toast?.kind ?? 'info'];
+  const opacity = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ translateY: (opacity.get() - 1) * spacing.lg }],
+  }));
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(hideToast, timeoutMs);
-    return () => clearTimeout(timer);
-  }, [toast, timeoutMs]);
+    opacity.set(withTiming(1, timings.standard));
+    const fadeTimer = setTimeout(() => opacity.set(withTiming(0, timings.fast)), timeoutMs);
+    const hideTimer = setTimeout(hideToast, timeoutMs + durations.fast);
+    return () => {
+      clearTimeout(fadeTimer);
+      clearTimeout(hideTimer);
+    };
+  }, [opacity, toast, timeoutMs]);
 
   if (!toast) return null;
   return (
     <Animated.View
       testID="toast"
-      entering={FadeInUp.duration(durations.standard)}
-      exiting={FadeOut.duration(durations.fast)}
-      style={[styles.toast, { top: insets.top + spacing.xs }]}
+      style={[styles.toast, { top: insets.top + spacing.xs }, animatedStyle]}
     >
       <Card style={styles.card}>
         <ListRow

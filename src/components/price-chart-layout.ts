@@ -1,10 +1,10 @@
-export type PriceDomain = { min: number; max: number };
-export type LabelPlacement = { y: number; side: 'left' | 'right' };
+type PriceDomain = { min: number; max: number };
+/** `y` is the label's vertical centre, measured from the top of the plot. */
+type LabelPlacement = { y: number; side: 'left' | 'right' };
 
-/** Labels whose lines are closer than this many points would overlap on the same side. */
-const MIN_LABEL_DISTANCE = 24;
+const LABEL_HEIGHT = 24;
 /** The fraction of the plot's width that a label covers. */
-const LABEL_WIDTH_FRACTION = 0.3;
+const LABEL_WIDTH_FRACTION = 0.36;
 const FLAT_DOMAIN_MARGIN = 0.01;
 
 /** Returns the smallest non-empty range that holds all `prices`. */
@@ -20,26 +20,40 @@ export function projectPrice(price: number, { min, max }: PriceDomain, plotHeigh
   return ((max - price) / (max - min)) * plotHeight;
 }
 
-function computeClearance(level: number, prices: number[]): number {
-  return Math.min(...prices.map((price) => Math.abs(price - level)));
+/** The placements for a level's label in order of preference: on its line, then above it. */
+function listPlacementOptions(levelY: number): LabelPlacement[] {
+  return [levelY, levelY - LABEL_HEIGHT / 2].flatMap((y) => [
+    { y, side: 'right' },
+    { y, side: 'left' },
+  ]);
 }
 
-/** Places each level's label on the side farther from the price line, and clear of other labels. */
+function countCoveredPoints({ y, side }: LabelPlacement, pointYs: number[]): number {
+  const pointCount = Math.ceil(pointYs.length * LABEL_WIDTH_FRACTION);
+  const sideYs = side === 'left' ? pointYs.slice(0, pointCount) : pointYs.slice(-pointCount);
+  return sideYs.filter((pointY) => Math.abs(pointY - y) <= LABEL_HEIGHT / 2).length;
+}
+
+function isOverlapping(first: LabelPlacement, second: LabelPlacement): boolean {
+  return first.side === second.side && Math.abs(first.y - second.y) < LABEL_HEIGHT;
+}
+
+/** Places the labels of up to two levels apart, where they cover the least of the price line. */
 export function computeLabelPlacements<Level extends { price: number }>(
   levels: Level[],
   prices: number[],
   domain: PriceDomain,
   plotHeight: number,
 ): (Level & LabelPlacement)[] {
-  const coveredCount = Math.ceil(prices.length * LABEL_WIDTH_FRACTION);
+  const pointYs = prices.map((price) => projectPrice(price, domain, plotHeight));
   const placements: (Level & LabelPlacement)[] = [];
   for (const level of levels) {
-    const y = projectPrice(level.price, domain, plotHeight);
-    const overlapping = placements.find((other) => Math.abs(other.y - y) < MIN_LABEL_DISTANCE);
-    const leftClearance = computeClearance(level.price, prices.slice(0, coveredCount));
-    const rightClearance = computeClearance(level.price, prices.slice(-coveredCount));
-    const isLeft = overlapping ? overlapping.side === 'right' : leftClearance > rightClearance;
-    placements.push({ ...level, y, side: isLeft ? 'left' : 'right' });
+    const placement = listPlacementOptions(projectPrice(level.price, domain, plotHeight))
+      .filter((option) => !placements.some((other) => isOverlapping(option, other)))
+      .reduce((best, option) =>
+        countCoveredPoints(option, pointYs) < countCoveredPoints(best, pointYs) ? option : best,
+      );
+    placements.push({ ...level, ...placement });
   }
   return placements;
 }

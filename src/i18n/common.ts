@@ -34,8 +34,8 @@ export const commonText = {
   tomorrowAt: (time: string) => `tomorrow at ${time}`,
   weekdayAt: (weekday: string, time: string) => `${weekday} at ${time}`,
   justNow: 'just now',
-  secondsAgo: (count: number) => `${count} s ago`,
-  minutesAgo: (count: number) => `${count} min ago`,
-  hoursAgo: (count: number) => `${count} h ago`,
+  secondsAgo: (count: number) => `${count}\u00A0s ago`,
+  minutesAgo: (count: number) => `${count}\u00A0min ago`,
+  hoursAgo: (count: number) => `${count}\u00A0h ago`,
   daysAgo: (count: number) => `${formatCount(count, 'day')} ago`,
 };

@@ -1,4 +1,10 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryClient,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { type ApiClient, unwrapResponse } from '@/api/client';
 import type { Schemas, TradingMode } from '@/api/types';
@@ -28,13 +34,31 @@ export function usePositions(mode?: TradingMode) {
   });
 }
 
+/** Assembles a position from the data of the tabs, so that it opens at once and while offline. */
+function findCachedPosition(
+  queryClient: QueryClient,
+  positionId: string,
+): PositionDetail | undefined {
+  const list = queryClient.getQueryData<PositionList>(queryKeys.positions.list());
+  const feed = queryClient.getQueryData<Schemas['SignalFeed']>(queryKeys.signals.list);
+  const user = queryClient.getQueryData<Schemas['UserRecord']>(queryKeys.me);
+  const position = list?.positions.find(({ id }) => id === positionId);
+  if (!position || !feed || !user) return undefined;
+  return { ...position, market: feed.market, canTrail: user.capabilities.trailing };
+}
+
 export function usePosition(positionId: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: queryKeys.positions.detail(positionId),
     queryFn: () =>
       unwrapResponse(api.GET('/positions/{positionId}', { params: { path: { positionId } } })),
     refetchInterval: POSITION_REFETCH_INTERVAL_MS,
+    staleTime: 0,
+    initialData: () => findCachedPosition(queryClient, positionId),
+    initialDataUpdatedAt: () =>
+      queryClient.getQueryState(queryKeys.positions.list())?.dataUpdatedAt,
   });
 }
 

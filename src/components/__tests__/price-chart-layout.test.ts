@@ -16,6 +16,11 @@ test('each label takes the side that is farther from the price line', () => {
   expect(getLabelSides([110, 90])).toEqual(['left', 'right']);
 });
 
+test('a label moves above its level when the price line runs along it', () => {
+  const [placement] = computeLabelPlacements([{ price: 110 }], [109.5, 109.6, 110], DOMAIN, 200);
+  expect(placement).toMatchObject({ side: 'left', y: -12 });
+});
+
 test('labels of nearby levels take opposite sides', () => {
   expect(getLabelSides([91, 90])).toEqual(['right', 'left']);
 });

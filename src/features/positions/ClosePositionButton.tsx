@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { Button, ConfirmDialog, ModeBadge } from '@/components';
@@ -33,6 +32,7 @@ export function ClosePositionButton({ position, disabled }: Props) {
       <ConfirmDialog
         visible={isConfirming}
         destructive
+        badge={<ModeBadge mode={position.mode} />}
         title={text.confirmTitle(position.qty, position.symbol)}
         message={
           isMarketOpen
@@ -44,15 +44,7 @@ export function ClosePositionButton({ position, disabled }: Props) {
         errorMessage={closePosition.error ? getErrorMessage(closePosition.error) : undefined}
         onConfirm={() => closePosition.mutate(undefined, { onSuccess: closeDialog })}
         onCancel={closeDialog}
-      >
-        <View style={styles.badge}>
-          <ModeBadge mode={position.mode} />
-        </View>
-      </ConfirmDialog>
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { alignSelf: 'flex-start' },
-});

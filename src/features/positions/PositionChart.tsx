@@ -2,12 +2,11 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import {
-  Banner,
   getAmountColor,
   PriceChart,
+  SectionState,
   SegmentedControl,
   SignedAmount,
-  Skeleton,
   Text,
 } from '@/components';
 import { commonText } from '@/i18n/common';
@@ -30,13 +29,14 @@ const RANGE_OPTIONS = RANGES.map((value) => ({ value, label: positionsText.range
 export function PositionChart({ position }: Props) {
   const [range, setRange] = useState<ChartRange>('1d');
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
-  const { data: history, isPending, refetch } = usePriceHistory(position.id, range);
+  const historyQuery = usePriceHistory(position.id, range);
+  const points = historyQuery.data?.points;
   const lastPrice = useLastPrice(position);
   const prices = useMemo(
-    () => history && [...history.points.map(({ price }) => price), lastPrice],
-    [history, lastPrice],
+    () => [...(points ?? []).map(({ price }) => price), lastPrice],
+    [points, lastPrice],
   );
-  const scrubbedPoint = scrubIndex === null ? undefined : history?.points[scrubIndex];
+  const scrubbedPoint = scrubIndex === null ? undefined : points?.[scrubIndex];
   const price = scrubbedPoint?.price ?? lastPrice;
 
   return (
@@ -59,25 +59,23 @@ export function PositionChart({ position }: Props) {
             : positionsText.sinceEntry}
         </Text>
       </View>
-      {prices && (
-        <PriceChart
-          prices={prices}
-          height={CHART_HEIGHT}
-          label={commonText.priceChart(position.symbol)}
-          color={getAmountColor(computeUnrealizedPl(position, lastPrice))}
-          entryPrice={position.avgEntry}
-          stopPrice={position.stopPrice}
-          onScrub={setScrubIndex}
-        />
-      )}
-      {isPending && <Skeleton height={CHART_HEIGHT} radius="banner" />}
-      {!prices && !isPending && (
-        <Banner
-          tone="neutral"
-          message={positionsText.chartFailed}
-          action={{ label: commonText.retry, onPress: () => void refetch() }}
-        />
-      )}
+      <SectionState
+        query={historyQuery}
+        skeletonHeight={CHART_HEIGHT}
+        errorMessage={positionsText.chartFailed}
+      >
+        {() => (
+          <PriceChart
+            prices={prices}
+            height={CHART_HEIGHT}
+            label={commonText.priceChart(position.symbol)}
+            color={getAmountColor(computeUnrealizedPl(position, lastPrice))}
+            entryPrice={position.avgEntry}
+            stopPrice={position.stopPrice}
+            onScrub={setScrubIndex}
+          />
+        )}
+      </SectionState>
       <SegmentedControl
         label={positionsText.chartRange}
         options={RANGE_OPTIONS}

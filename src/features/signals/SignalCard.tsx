@@ -30,9 +30,9 @@ type Props = {
 };
 
 // The chart takes the height that the header, the card's text, the buttons and the tabs leave.
-const HEIGHT_WITHOUT_CHART = 610;
+const HEIGHT_WITHOUT_CHART = 624;
 const MIN_CHART_HEIGHT = 96;
-const MAX_CHART_HEIGHT = 240;
+const MAX_CHART_HEIGHT = 200;
 
 export function SignalCard({ signal, decisions, onDecide }: Props) {
   const navigation = useNavigation();

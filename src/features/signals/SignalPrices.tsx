@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { PriceChart, Stat, StatRow } from '@/components';
+import { PriceChart, Stat, StatRow, Text } from '@/components';
 import { commonText } from '@/i18n/common';
 import { signalsText } from '@/i18n/signals';
 import { formatMoney, formatPercent } from '@/lib/format-number';
+import { formatRecentTime } from '@/lib/format-time';
 import type { Signal } from '@/query/signals';
 import { useLivePrice } from '@/stores/price-store';
+import { getServerTime } from '@/stores/server-clock-store';
 
 type Props = { signal: Signal; chartHeight: number };
 
@@ -16,13 +19,16 @@ export function SignalPrices({ signal, chartHeight }: Props) {
 
   return (
     <>
-      <PriceChart
-        prices={prices}
-        height={chartHeight}
-        label={commonText.priceChart(symbol)}
-        entryPrice={entryPrice}
-        stopPrice={stopPrice}
-      />
+      <View>
+        <PriceChart
+          prices={prices}
+          height={chartHeight}
+          label={commonText.priceChart(symbol)}
+          entryPrice={entryPrice}
+          stopPrice={stopPrice}
+        />
+        <TimeAxis points={chart} />
+      </View>
       <StatRow>
         <EntryStat signal={signal} />
         <Stat
@@ -45,6 +51,19 @@ export function SignalPrices({ signal, chartHeight }: Props) {
   );
 }
 
+function TimeAxis({ points }: { points: Signal['chart'] }) {
+  const endPoints = points.filter((_, index) => index === 0 || index === points.length - 1);
+  return (
+    <View aria-hidden style={styles.axis}>
+      {endPoints.map(({ at }) => (
+        <Text key={at} variant="badge" weight="regular" color="textSecondary">
+          {formatRecentTime(at, getServerTime())}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 function EntryStat({ signal }: { signal: Signal }) {
   const lastPrice = useLivePrice(signal.symbol) ?? signal.lastPrice;
   return (
@@ -55,3 +74,7 @@ function EntryStat({ signal }: { signal: Signal }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+});

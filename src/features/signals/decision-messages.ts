@@ -11,7 +11,7 @@ export function describeOrderResult(
   { state, reason }: { state: string; reason: string | null },
 ): Toast | null {
   if (state === 'filled')
-    return { kind: 'success', message: text.bought(symbol), detail: text.filledDetail };
+    return { kind: 'success', message: text.bought(symbol), detail: text.boughtDetail };
   if (state === 'rejected')
     return { kind: 'error', message: text.orderRejected(symbol), detail: reason ?? undefined };
   return null;

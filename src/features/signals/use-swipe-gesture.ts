@@ -21,6 +21,8 @@ const EXIT_WIDTH_FRACTION = 1.3;
 /** The first axis on which the finger travels this far decides between a swipe and a scroll. */
 const ACTIVATION_DISTANCE = 12;
 const TILT_DEGREES_PER_WIDTH = 10;
+/** Lowers a tilted card, so that the scroll view does not clip its raised corner. */
+const DROP_PER_DEGREE = 3;
 
 function getDecisionAt(translationX: number, width: number): Decision | null {
   'worklet';
@@ -77,6 +79,7 @@ export function useSwipeGesture({
   const dragStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: translateX.get() },
+      { translateY: Math.abs(translateX.get() / width) * tiltDegrees * DROP_PER_DEGREE },
       { rotate: `${(translateX.get() / width) * tiltDegrees}deg` },
     ],
   }));

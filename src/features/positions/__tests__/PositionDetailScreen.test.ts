@@ -2,7 +2,7 @@ import { advanceTime } from '@test/device-events';
 import { createPosition } from '@test/factories/positions';
 import { respondNever, respondWithError, type Routes } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
-import { pressButton } from '@test/screen-actions';
+import { pressButtonAndWait } from '@test/screen-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { PositionDetail } from '@/query/positions';
@@ -40,22 +40,22 @@ test('choosing a range loads its prices', async () => {
 
 test('Close Position sends nothing until it is confirmed', async () => {
   const { api } = await renderDetail();
-  await pressButton('Close Position');
+  await pressButtonAndWait('Close Position');
   expect(screen.getByText('Sell 10 AAPL?')).toBeOnTheScreen();
   expect(api.getRequests(CLOSE_ROUTE)).toEqual([]);
 });
 
 test('a double tap on the confirmation sends one close request', async () => {
   const { api } = await renderDetail();
-  await pressButton('Close Position');
-  await pressButton('Sell now');
-  await pressButton('Sell now');
+  await pressButtonAndWait('Close Position');
+  await pressButtonAndWait('Sell now');
+  await pressButtonAndWait('Sell now');
   expect(api.getRequests(CLOSE_ROUTE)).toHaveLength(1);
 });
 
 test('after hours the confirmation says when the sale will happen', async () => {
   await renderDetail({ market: CLOSED_MARKET });
-  await pressButton('Close Position');
+  await pressButtonAndWait('Close Position');
   expect(screen.getByText(/when it opens tomorrow at 9:30 AM/)).toBeOnTheScreen();
 });
 
@@ -64,8 +64,8 @@ test('a refused close shows its reason in the confirmation', async () => {
     {},
     { [CLOSE_ROUTE]: respondWithError(409, 'position_closed', 'Already closed.') },
   );
-  await pressButton('Close Position');
-  await pressButton('Sell now');
+  await pressButtonAndWait('Close Position');
+  await pressButtonAndWait('Sell now');
   expect(screen.getByTestId('confirm-dialog')).toHaveTextContent(/Already closed/);
 });
 
@@ -85,7 +85,7 @@ test('a forced sale that a suspected split holds back can be confirmed by the us
 
 test('a locked protective exit leads to Plans', async () => {
   const { navigation } = await renderDetail({ canTrail: false });
-  await pressButton(/Protective exit/);
+  await pressButtonAndWait(/Protective exit/);
   expect(navigation.getCurrentRoute()?.name).toBe('Plans');
 });
 
@@ -110,9 +110,9 @@ test('a refused stop price stays in its field beside the reason', async () => {
       }),
     },
   );
-  await pressButton(/Raise stop/);
+  await pressButtonAndWait(/Raise stop/);
   fireEvent.changeText(screen.getByLabelText('New stop price'), '230');
-  await pressButton('Raise stop');
+  await pressButtonAndWait('Raise stop');
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('New stop price')).toHaveDisplayValue('230');
 });

@@ -3,7 +3,7 @@ import { createPosition, createPositionList } from '@test/factories/positions';
 import { failWithNetworkError, type RecordedRequest, respondWithError } from '@test/fake-api';
 import { listRerenderedTexts } from '@test/list-rerendered-texts';
 import { renderScreen } from '@test/render-screen';
-import { pressButton, pullToRefresh } from '@test/screen-actions';
+import { pressButtonAndWait, pullToRefresh } from '@test/screen-actions';
 import { act, screen } from '@testing-library/react-native';
 
 import { usePriceStore } from '@/stores/price-store';
@@ -69,7 +69,7 @@ test('positions of the other mode open under their own badge', async () => {
       ? { ...TWO_POSITIONS, mode: 'live' }
       : createPositionList([], { otherModeOpenCount: 2 }),
   );
-  await pressButton(/2 live positions open/);
+  await pressButtonAndWait(/2 live positions open/);
   expect(screen.getByText('LIVE')).toBeOnTheScreen();
   expect(screen.getByText('JPM')).toBeOnTheScreen();
 });
@@ -93,6 +93,6 @@ test('an unreachable server leaves the cached list under the offline banner', as
 test('Retry loads the list after an error', async () => {
   const { api } = await renderPositions(respondWithError(429, 'rate_limited', 'Try again soon.'));
   api.setRoutes({ 'GET /positions': TWO_POSITIONS });
-  await pressButton('Retry');
+  await pressButtonAndWait('Retry');
   expect(screen.getByText('JPM')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { advanceTime } from '@test/device-events';
 import { createSignal } from '@test/factories/signals';
 import { respondNever, respondWithError, type Routes } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
-import { pressButton } from '@test/screen-actions';
+import { pressButtonAndWait } from '@test/screen-actions';
 import { screen } from '@testing-library/react-native';
 
 import type { Signal } from '@/query/signals';
@@ -34,7 +34,7 @@ test('the quantity cannot rise above the proposal', async () => {
 test('a reduced quantity shows the open risk that the server computed for it', async () => {
   const { api } = await renderDetail();
   api.setRoutes({ 'GET /signals/nvda': createSignal({ qty: 12, openRiskAfter: '253.59' }) });
-  await pressButton('Decrease shares');
+  await pressButtonAndWait('Decrease shares');
   expect(api.getRequests('GET /signals/nvda').at(-1)?.query).toEqual({ qty: '12' });
   expect(screen.getByText('$253.59')).toBeOnTheScreen();
 });
@@ -42,16 +42,16 @@ test('a reduced quantity shows the open risk that the server computed for it', a
 test('approval sends the reduced quantity', async () => {
   const { api } = await renderDetail();
   api.setRoutes({ 'GET /signals/nvda': createSignal({ qty: 12 }) });
-  await pressButton('Decrease shares');
-  await pressButton('Approve');
+  await pressButtonAndWait('Decrease shares');
+  await pressButtonAndWait('Approve');
   expect(api.getRequests(APPROVE_ROUTE)[0].body.qty).toBe(12);
 });
 
 test('approval waits for the figures of a reduced quantity', async () => {
   const { api } = await renderDetail();
   api.setRoutes({ 'GET /signals/nvda': respondNever });
-  await pressButton('Decrease shares');
-  await pressButton('Approve');
+  await pressButtonAndWait('Decrease shares');
+  await pressButtonAndWait('Approve');
   expect(api.getRequests(APPROVE_ROUTE)).toEqual([]);
 });
 
@@ -71,7 +71,7 @@ test('Check again opens the new signal', async () => {
   const { navigation } = await renderDetail(EXPIRED_TODAY, {
     [CHECK_AGAIN_ROUTE]: createSignal({ id: 'nvda-2' }),
   });
-  await pressButton('Check again');
+  await pressButtonAndWait('Check again');
   expect(navigation.getCurrentRoute()?.params).toEqual({ signalId: 'nvda-2' });
 });
 
@@ -79,12 +79,12 @@ test('a refused Check again shows the reason', async () => {
   await renderDetail(EXPIRED_TODAY, {
     [CHECK_AGAIN_ROUTE]: respondWithError(409, 'setup_ended', 'The setup no longer holds.'),
   });
-  await pressButton('Check again');
+  await pressButtonAndWait('Check again');
   expect(screen.getByText('The setup no longer holds.')).toBeOnTheScreen();
 });
 
 test('a filled signal leads to its position', async () => {
   const { navigation } = await renderDetail({ state: 'filled', positionId: 'position-1' });
-  await pressButton('View position');
+  await pressButtonAndWait('View position');
   expect(navigation.getCurrentRoute()?.params).toEqual({ positionId: 'position-1' });
 });

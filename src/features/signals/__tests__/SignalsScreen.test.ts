@@ -1,9 +1,10 @@
 import { createConnection, createConnectionList } from '@test/factories/account';
 import { createSignal, createSignalFeed } from '@test/factories/signals';
 import { respondNever } from '@test/fake-api';
-import { pressButton, pullToRefresh } from '@test/screen-actions';
+import { pressButtonAndWait, pullToRefresh } from '@test/screen-actions';
 import { act, screen } from '@testing-library/react-native';
 
+import { usePushStatusStore } from '@/features/notifications/push-status-store';
 import { useServerClockStore } from '@/stores/server-clock-store';
 
 import { renderSignals, TWO_SIGNALS } from './render-signals';
@@ -12,14 +13,14 @@ const NO_BROKERAGE = { 'GET /broker/connections': createConnectionList([]) };
 
 test('Why? reveals the factors and the meaning of confidence', async () => {
   await renderSignals();
-  await pressButton('Why?');
+  await pressButtonAndWait('Why?');
   expect(screen.getByText('Volume is 2.4× usual')).toBeOnTheScreen();
   expect(screen.getByText(/Values near 50% are normal/)).toBeOnTheScreen();
 });
 
 test('Details opens the top signal', async () => {
   const { navigation } = await renderSignals();
-  await pressButton('Details');
+  await pressButtonAndWait('Details');
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'SignalDetail',
     params: { signalId: 'nvda' },
@@ -60,11 +61,17 @@ test('an expired brokerage token leads to reconnecting the same mode', async () 
       ]),
     },
   );
-  await pressButton(/Reconnect brokerage/);
+  await pressButtonAndWait(/Reconnect brokerage/);
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ConnectBrokerage',
     params: { mode: 'live' },
   });
+});
+
+test('denied notifications show a banner with a way to turn them on', async () => {
+  await renderSignals();
+  act(() => usePushStatusStore.setState({ problem: 'denied' }));
+  expect(screen.getByRole('button', { name: 'Turn on' })).toBeOnTheScreen();
 });
 
 test('the empty screen reports the last scan', async () => {
@@ -77,7 +84,7 @@ test.each([
   ['paused', 'Review limits', 'Limits'],
 ] as const)('the empty screen offers a next step for %s', async (code, label, expectedRoute) => {
   const { navigation } = await renderSignals({ emptyReason: { code, message: 'The reason.' } });
-  await pressButton(label);
+  await pressButtonAndWait(label);
   expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
 });
 

@@ -1,7 +1,7 @@
 import { advanceTime } from '@test/device-events';
 import { createSignal, createSignalFeed } from '@test/factories/signals';
 import { failWithNetworkError, respondNever, respondWithError } from '@test/fake-api';
-import { pressButton } from '@test/screen-actions';
+import { pressButtonAndWait } from '@test/screen-actions';
 import { act, renderHook, screen } from '@testing-library/react-native';
 
 import { publishSocketEvent } from '@/api/socket-events';
@@ -20,7 +20,7 @@ const LIVE_FEED = { signals: [createSignal({ mode: 'live' })] };
 async function approveWithResponse(response: object) {
   const { api } = await renderSignals(TWO_SIGNALS, { [APPROVE_ROUTE]: response });
   api.setRoutes({ 'GET /signals': respondNever });
-  await pressButton('Approve');
+  await pressButtonAndWait('Approve');
   await waitForInputLock();
 }
 
@@ -86,22 +86,22 @@ test('a live swipe asks for confirmation before sending anything', async () => {
 
 test('a confirmed live approval carries the confirmation', async () => {
   const { api } = await renderSignals(LIVE_FEED);
-  await pressButton('Approve');
+  await pressButtonAndWait('Approve');
   await waitForInputLock();
-  await pressButton('Buy 13 NVDA');
+  await pressButtonAndWait('Buy 13 NVDA');
   expect(api.getRequests(APPROVE_ROUTE)[0].body).toEqual({ qty: 13, liveConfirmed: true });
 });
 
 test('a double tap on Approve does not confirm a live order', async () => {
   const { api } = await renderSignals(LIVE_FEED);
-  await pressButton('Approve');
-  await pressButton('Buy 13 NVDA');
+  await pressButtonAndWait('Approve');
+  await pressButtonAndWait('Buy 13 NVDA');
   expect(api.getRequests(APPROVE_ROUTE)).toEqual([]);
 });
 
 test('the live confirmation closes when its signal is withdrawn', async () => {
   const { api, queryClient } = await renderSignals(LIVE_FEED);
-  await pressButton('Approve');
+  await pressButtonAndWait('Approve');
 
   api.setRoutes({
     'GET /signals': createSignalFeed({ signals: [createSignal({ symbol: 'AMD', mode: 'live' })] }),

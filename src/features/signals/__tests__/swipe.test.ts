@@ -2,7 +2,7 @@ import { advanceTime } from '@test/device-events';
 import { createConnectionList } from '@test/factories/account';
 import { createSignal } from '@test/factories/signals';
 import { listRerenderedTexts } from '@test/list-rerendered-texts';
-import { pressButton } from '@test/screen-actions';
+import { pressButtonAndWait } from '@test/screen-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
@@ -62,18 +62,18 @@ test('the accessibility action approves as a swipe does', async () => {
 
 test('a double tap on Approve sends one request', async () => {
   const { api } = await renderSignals();
-  await pressButton('Approve');
-  await pressButton('Approve');
+  await pressButtonAndWait('Approve');
+  await pressButtonAndWait('Approve');
   expect(api.getRequests(APPROVE_ROUTE)).toHaveLength(1);
 });
 
 test('the next card ignores input during its first 400 ms', async () => {
   const { api } = await renderSignals();
-  await pressButton('Skip');
+  await pressButtonAndWait('Skip');
   await advanceTime(260);
   await advanceTime(350);
 
-  await pressButton('Approve');
+  await pressButtonAndWait('Approve');
   await dragCard(400);
 
   expect(screen.getByText('AMD')).toBeOnTheScreen();
@@ -82,7 +82,7 @@ test('the next card ignores input during its first 400 ms', async () => {
 
 test('the next card can be decided while the first request is in flight', async () => {
   const { api } = await renderSignals();
-  await pressButton('Skip');
+  await pressButtonAndWait('Skip');
   await waitForInputLock();
   await dragCard(400);
   expect(api.getRequests('POST /signals/amd/approve')).toHaveLength(1);
