@@ -1,6 +1,9 @@
 import uuid
+from contextlib import suppress
 from datetime import datetime, timedelta
 from typing import cast
+
+from redis import RedisError
 
 from sayso.broker.errors import BrokerRateLimitedError
 from sayso.broker.types import RateLimit
@@ -26,4 +29,8 @@ class RequestBudget:
 
     def record_rate_limit(self, rate_limit: RateLimit) -> None:
         if rate_limit.remaining_count <= REQUESTS_RESERVED_FOR_WRITES:
-            self._runtime.redis.set(self._key, rate_limit.reset_at.isoformat(), ex=PAUSE_RETENTION)
+            # This follows an order's response, which a Redis outage must not turn into an error.
+            with suppress(RedisError):
+                self._runtime.redis.set(
+                    self._key, rate_limit.reset_at.isoformat(), ex=PAUSE_RETENTION
+                )

@@ -20,6 +20,8 @@ class ReadThroughCache(Generic[Value]):
     source_error: type[Exception]
     # When Redis deletes an entry. `max_age` is measured on the runtime's clock instead.
     retention: timedelta = timedelta(days=7)
+    # After a failure no key is fetched for this long, so that a hung source stalls few requests.
+    retry_delay: timedelta = timedelta(0)
 
     def load_values(
         self,
@@ -33,14 +35,24 @@ class ReadThroughCache(Generic[Value]):
         values = {key: value for key, (_, value) in entries.items()}
         fresh_keys = {key for key, (at, _) in entries.items() if now - at < self.max_age}
         outdated_keys = [key for key in keys if key not in fresh_keys]
-        if not outdated_keys:
+        if not outdated_keys or self._is_waiting_to_retry(runtime, now):
             return values
         try:
             fetched_values = fetch_values(outdated_keys)
         except self.source_error:
+            self._delay_retry(runtime)
             return values
         self._write_entries(runtime, fetched_values, now)
         return {**values, **fetched_values}
+
+    def _delay_retry(self, runtime: Runtime) -> None:
+        if self.retry_delay:
+            retry_at = runtime.clock.get_time() + self.retry_delay
+            runtime.redis.set(f"retry-at:{self.name}", retry_at.isoformat(), ex=self.retention)
+
+    def _is_waiting_to_retry(self, runtime: Runtime, now: datetime) -> bool:
+        retry_at = cast(str | None, runtime.redis.get(f"retry-at:{self.name}"))
+        return retry_at is not None and now < datetime.fromisoformat(retry_at)
 
     def _read_entries(
         self, runtime: Runtime, keys: Collection[str]

@@ -59,7 +59,11 @@ def get_price_history(
 ) -> dict[str, list[PricePoint]]:
     """Return each symbol's points, oldest first; an empty list when none are available."""
     cache = ReadThroughCache(
-        f"price-history:{price_range}", CACHE_ENTRY_ADAPTER, MAX_HISTORY_AGE, MarketDataError
+        f"price-history:{price_range}",
+        CACHE_ENTRY_ADAPTER,
+        MAX_HISTORY_AGE,
+        MarketDataError,
+        retry_delay=MAX_HISTORY_AGE,
     )
     histories = cache.load_values(runtime, symbols, partial(_fetch_history, runtime, price_range))
     return {symbol: histories.get(symbol, []) for symbol in symbols}

@@ -70,3 +70,13 @@ def test_outage_without_cache_gives_empty_history(runtime, fake_broker):
 
 def test_no_symbols_give_no_history(runtime):
     assert get_price_history(runtime, [], PriceRange.DAY) == {}
+
+
+def test_provider_is_not_called_for_30_seconds_after_failure(runtime, clock, fake_broker):
+    fake_broker.add_fault("timeout", "get_bars", count=None)
+
+    for _ in range(3):
+        get_prices(runtime, PriceRange.DAY)
+        clock.advance_time(seconds=15)
+
+    assert len(fake_broker.find_requests("get_bars")) == 2

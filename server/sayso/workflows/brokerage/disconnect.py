@@ -74,6 +74,8 @@ def revoke_connection(session: Session, connection: BrokerConnection, now: datet
     """Erase the stored token, and cancel everything that was waiting to use it."""
     reason = "Withdrawn when you disconnected your brokerage."
     withdraw_pending_signals(session, connection.user_id, reason, now, connection.mode)
+    # Positions are locked before their connection everywhere, which prevents a deadlock.
+    clear_position_intents(session, connection.id)
     revoked_id = session.scalar(
         update(BrokerConnection)
         .where(
@@ -90,7 +92,6 @@ def revoke_connection(session: Session, connection: BrokerConnection, now: datet
     )
     if revoked_id is None:
         return
-    clear_position_intents(session, connection.id)
     announce_account_update(session, connection.user_id, now)
     event = NewLogEvent(
         user_id=connection.user_id,
