@@ -8,8 +8,10 @@ from sqlalchemy.orm import Session
 
 from sayso.core.clock import get_new_york_date
 from sayso.core.runtime import Runtime
-from sayso.engine import EngineCandidate, SessionBars, load_model, recheck_setup
+from sayso.engine import EngineCandidate, load_model, recheck_setup
 from sayso.market_data.calendar import MarketStatus, get_market_status
+from sayso.market_data.price_history import PricePoint
+from sayso.scanning.charts import load_charts
 from sayso.scanning.engine_input import count_current_symbols, load_daily_context, load_recent_bars
 from sayso.scanning.errors import CheckAgainUnavailableError, NoNewPriceError, SetupEndedError
 from sayso.scanning.fan_out import build_proposal
@@ -33,7 +35,7 @@ def check_signal_again(runtime: Runtime, user_id: uuid.UUID, signal_id: uuid.UUI
         source = get_user_signal(session, user_id, signal_id)
     if not has_expired_today(source, market.at):
         raise CheckAgainUnavailableError
-    engine_candidate, bars = evaluate_setup(runtime, market, source.symbol)
+    engine_candidate, chart = evaluate_setup(runtime, market, source.symbol)
 
     with runtime.session_factory.begin() as session:
         lock_users(session, User.id == user_id)
@@ -42,7 +44,7 @@ def check_signal_again(runtime: Runtime, user_id: uuid.UUID, signal_id: uuid.UUI
             if unexpired_signal.state is not SignalState.PENDING:
                 raise SignalAlreadyDecidedError
             return unexpired_signal.id
-        candidate = find_or_store_candidate(session, engine_candidate, bars, market.at)
+        candidate = find_or_store_candidate(session, engine_candidate, chart, market.at)
         if any(signal.candidate_id == candidate.id for signal in signals_today):
             raise NoNewPriceError
         trader = load_trader_state(session, user_id, market.at)
@@ -78,7 +80,7 @@ def find_unexpired_signal(signals: list[Signal], symbol: str, now: datetime) -> 
 
 def evaluate_setup(
     runtime: Runtime, market: MarketStatus, symbol: str
-) -> tuple[EngineCandidate, SessionBars]:
+) -> tuple[EngineCandidate, list[PricePoint]]:
     if block := check_market_hours(market):
         raise BlockedError(block)
     context = load_daily_context(runtime, market.session)
@@ -88,14 +90,14 @@ def evaluate_setup(
     engine_candidate = recheck_setup(symbol, bars, context, load_model())
     if engine_candidate is None:
         raise SetupEndedError
-    return engine_candidate, bars
+    return engine_candidate, load_charts(runtime, [engine_candidate], bars)[symbol]
 
 
 def find_or_store_candidate(
-    session: Session, engine_candidate: EngineCandidate, bars: SessionBars, now: datetime
+    session: Session, engine_candidate: EngineCandidate, chart: list[PricePoint], now: datetime
 ) -> Candidate:
     """Users who check the same symbol in the same minute share one candidate."""
-    store_candidate(session, engine_candidate, bars, now, is_recheck=True)
+    store_candidate(session, engine_candidate, chart, now, is_recheck=True)
     statement = select(Candidate).filter_by(
         symbol=engine_candidate.symbol, triggered_at=engine_candidate.triggered_at
     )

@@ -34,9 +34,3 @@ def write_arrays(runtime: Runtime, key: str, fields: Mapping[str, Any]) -> None:
     archive = io.BytesIO()
     np.savez(archive, allow_pickle=False, **arrays)
     runtime.redis.set(key, base64.b64encode(archive.getvalue()), ex=CACHE_LIFETIME)
-
-
-def clear_market_cache(runtime: Runtime) -> None:
-    """Make the next scan fetch everything again, for when the provider has rewritten past bars."""
-    for key in runtime.redis.scan_iter(f"{KEY_PREFIX}:*"):
-        runtime.redis.delete(key)

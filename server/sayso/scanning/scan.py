@@ -11,6 +11,7 @@ from sayso.core.runtime import Runtime
 from sayso.engine import load_model, scan_market
 from sayso.market_data.calendar import MarketStatus, get_market_status
 from sayso.market_data.provider import MarketDataError
+from sayso.scanning.charts import load_charts
 from sayso.scanning.engine_input import (
     count_current_symbols,
     load_daily_context,
@@ -53,13 +54,16 @@ def select_candidates(runtime: Runtime, market: MarketStatus, minute: datetime) 
     """Run the engine, and commit its candidates together with the plan of their fan-out."""
     context = load_daily_context(runtime, market.session)
     bars = refresh_session_bars(runtime, market.session, market.at)
-    with runtime.session_factory.begin() as session:
+    with runtime.session_factory() as session:
         selected_symbols = list_selected_symbols(session, market.session.date)
-        candidates = [
-            candidate
-            for result in scan_market(bars, context, load_model(), selected_symbols)
-            if (candidate := store_candidate(session, result, bars, market.at, is_recheck=False))
+    results = scan_market(bars, context, load_model(), selected_symbols)
+    charts = load_charts(runtime, results, bars)
+    with runtime.session_factory.begin() as session:
+        stored_candidates = [
+            store_candidate(session, result, charts[result.symbol], market.at, is_recheck=False)
+            for result in results
         ]
+        candidates = [candidate for candidate in stored_candidates if candidate]
         if candidates:
             plan_fan_out(session, candidates[0].triggered_at, runtime.settings.fan_out_batch_size)
         finish_scan(session, minute, count_current_symbols(bars), runtime.clock.get_time())

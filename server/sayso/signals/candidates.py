@@ -2,21 +2,20 @@ import uuid
 from dataclasses import asdict
 from datetime import datetime
 
-import numpy as np
+from pydantic_core import to_jsonable_python
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sayso.core.clock import get_new_york_date
-from sayso.engine import EngineCandidate, SessionBars
+from sayso.engine import EngineCandidate
+from sayso.market_data.price_history import PricePoint
 from sayso.signals.models import Candidate, CandidateOutcome
-
-MAX_CHART_POINT_COUNT = 60
 
 
 def store_candidate(
     session: Session,
     engine_candidate: EngineCandidate,
-    bars: SessionBars,
+    chart: list[PricePoint],
     now: datetime,
     *,
     is_recheck: bool,
@@ -27,7 +26,7 @@ def store_candidate(
         .values(
             **asdict(engine_candidate),
             id=uuid.uuid4(),
-            chart_points=sample_chart_points(bars, engine_candidate.symbol),
+            chart_points=to_jsonable_python(chart),
             is_recheck=is_recheck,
             trading_date=get_new_york_date(now),
             created_at=now,
@@ -48,15 +47,3 @@ def build_open_outcome(candidate: Candidate) -> CandidateOutcome:
         is_recheck=candidate.is_recheck,
         next_bar_at=candidate.triggered_at,
     )
-
-
-def sample_chart_points(bars: SessionBars, symbol: str) -> list[dict[str, str]]:
-    """Return evenly spaced closes of `symbol`, including its first and its last."""
-    closes = bars.minutes.close[bars.minutes.symbols.index(symbol)]
-    columns = np.flatnonzero(closes > 0)
-    point_count = min(len(columns), MAX_CHART_POINT_COUNT)
-    sampled_columns = columns[np.linspace(0, len(columns) - 1, point_count, dtype=int)]
-    return [
-        {"at": bars.get_bar_end(column).isoformat(), "price": f"{closes[column]:.2f}"}
-        for column in sampled_columns.tolist()
-    ]

@@ -45,7 +45,7 @@ class Candidate(Base):
     reasoning: Mapped[str]
     features: Mapped[dict[str, Any]]
     factors: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
-    # The session's closes up to the trigger: [{"at": ISO timestamp, "price": decimal string}].
+    # Recent closes up to the entry: [{"at": ISO timestamp, "price": decimal string}].
     chart_points: Mapped[list[dict[str, str]]] = mapped_column(JSONB)
     model_version: Mapped[str]
     # True for a result of "Check again", which is neither fanned out nor in the engine's record.

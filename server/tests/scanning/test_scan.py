@@ -1,9 +1,12 @@
 from datetime import time, timedelta
 from decimal import Decimal
+from functools import partial
 
 import pytest
 
+from sayso.market_data.calendar import get_market_status
 from sayso.market_data.types import Bar
+from sayso.scanning.engine_input import read_cached_bars
 from sayso.scanning.scan import find_last_scan, run_scan
 from sayso.signals.models import CandidateOutcome
 from tests.support.clock import START_TIME
@@ -16,6 +19,11 @@ def scan_for_symbols(runtime):
     return [candidate.symbol for candidate in run_scan(runtime)]
 
 
+def list_scanned_closes(runtime, symbol):
+    minutes = read_cached_bars(runtime, get_market_status(runtime).session).minutes
+    return minutes.close[minutes.symbols.index(symbol)].tolist()
+
+
 def test_breakout_becomes_a_signal_at_the_last_close(runtime, session, market, connection):
     market.script_breakout("NVDA")
 
@@ -26,15 +34,28 @@ def test_breakout_becomes_a_signal_at_the_last_close(runtime, session, market, c
     assert signal.entry_price == Decimal(str(market.get_bar("NVDA", minutes_ago=1).close))
 
 
-def test_chart_has_60_points_and_ends_at_the_entry(runtime, client, clock, market):
-    clock.advance_time(hours=2)
+def test_chart_spans_five_sessions_and_ends_at_the_entry(runtime, client, market):
     market.script_breakout("NVDA")
 
     run_scan(runtime)
 
     [signal] = client.get("/signals").json()["signals"]
-    assert len(signal["chart"]) == 60
-    assert signal["chart"][-1] == {"at": "2027-01-12T17:30:00Z", "price": signal["entryPrice"]}
+    assert signal["chart"][0]["at"] == "2027-01-06T14:45:00Z"
+    assert signal["chart"][-1] == {"at": "2027-01-12T15:30:00Z", "price": signal["entryPrice"]}
+
+
+def test_chart_shows_today_when_the_history_is_unavailable(runtime, fake_broker, clock, market):
+    clock.advance_time(minutes=-1)
+    run_scan(runtime)
+    clock.advance_time(minutes=1)
+    market.script_breakout("NVDA")
+    # The scan's first request is for the new bars, and its second for the history.
+    add_fault = partial(fake_broker.add_fault, "unreachable", "get_bars", count=None)
+    fake_broker.call_before("get_bars", partial(fake_broker.call_before, "get_bars", add_fault))
+
+    [candidate] = run_scan(runtime)
+
+    assert candidate.chart_points[0]["at"] == "2027-01-12T14:31:00Z"
 
 
 def test_candidate_is_followed_even_if_no_user_receives_it(runtime, session, market):
@@ -81,17 +102,15 @@ def test_later_scan_fetches_only_the_newest_bars(runtime, fake_broker, clock):
 
 @pytest.mark.parametrize("is_cache_lost", [False, True])
 def test_later_scan_sees_the_whole_session(runtime, clock, market, is_cache_lost):
-    clock.advance_time(minutes=-10)
     run_scan(runtime)
     clock.advance_time(minutes=1)
-    market.script_breakout("NVDA")
     if is_cache_lost:
         runtime.redis.flushdb()
 
-    [candidate] = run_scan(runtime)
+    run_scan(runtime)
 
-    expected_closes = [market.get_bar("NVDA", age).close for age in range(51, 0, -1)]
-    assert [float(point["price"]) for point in candidate.chart_points] == expected_closes
+    expected_closes = [market.get_bar("NVDA", age).close for age in range(61, 0, -1)]
+    assert list_scanned_closes(runtime, "NVDA") == expected_closes
 
 
 def test_scan_reads_every_page_of_bars(runtime, fake_broker, market):
@@ -111,16 +130,15 @@ def test_delayed_feed_gives_no_candidate(runtime, session, fake_broker, clock, m
 
 
 def test_bars_that_a_delayed_feed_missed_are_fetched_later(runtime, fake_broker, clock, market):
-    clock.advance_time(minutes=-1)
     fake_broker.switches.bar_delay_seconds = 15 * 60
     run_scan(runtime)
     fake_broker.switches.bar_delay_seconds = 0
     clock.advance_time(minutes=1)
-    market.script_breakout("NVDA")
 
-    [candidate] = run_scan(runtime)
+    run_scan(runtime)
 
-    assert len(candidate.chart_points) == 60
+    expected_closes = [market.get_bar("NVDA", age).close for age in range(61, 0, -1)]
+    assert list_scanned_closes(runtime, "NVDA") == expected_closes
 
 
 def test_unfinished_bar_is_not_scanned(runtime, fake_broker, clock, market):
