@@ -143,9 +143,11 @@ def _generate_gains(generator: np.random.Generator) -> FloatArray:
 
 def _build_bridge(steps: FloatArray, start: float, end: float) -> FloatArray:
     """A random walk that leaves `start` and arrives at `end` with its last step."""
-    return start + np.cumsum(steps - steps.mean() + (end - start) / len(steps))
+    drift = (end - start - float(steps.sum())) / len(steps)
+    return start + np.cumsum(steps + drift)
 
 
 def _reflect_between(walk: FloatArray, low: float, high: float) -> FloatArray:
     width = high - low
-    return high - np.abs(walk % (2 * width) - width)
+    distance_from_high: FloatArray = np.abs(walk % (2 * width) - width)
+    return high - distance_from_high

@@ -46,6 +46,7 @@ class DailyContext:
     """Each array has one value per symbol."""
 
     symbols: tuple[str, ...]
+    # The history is long enough, and its ATR gives a usable stop.
     has_enough_history: BoolArray
     atr: FloatArray
     previous_close: FloatArray

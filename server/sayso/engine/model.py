@@ -27,7 +27,8 @@ class Calibration:
     intercept: float
 
     def compute_probability(self, raw_scores: FloatArray) -> FloatArray:
-        return 1 / (1 + np.exp(-(self.slope * raw_scores + self.intercept)))
+        odds: FloatArray = np.exp(self.slope * raw_scores + self.intercept)
+        return odds / (1 + odds)
 
 
 @dataclass(frozen=True)

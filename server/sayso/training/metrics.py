@@ -28,11 +28,14 @@ class Evaluation:
 
     @property
     def first_date(self) -> date:
-        return pd.Timestamp(self.candidates["session_date"].min()).date()
+        return min(self._list_candidate_dates())
 
     @property
     def last_date(self) -> date:
-        return pd.Timestamp(self.candidates["session_date"].max()).date()
+        return max(self._list_candidate_dates())
+
+    def _list_candidate_dates(self) -> list[date]:
+        return list(self.candidates["session_date"].dt.date)
 
 
 @dataclass(frozen=True)

@@ -60,7 +60,7 @@ def simulate_random_entries(
     entry_prices = np.round(analysis.valid_bars.close[rows, columns], 2)
     stop_prices = compute_stop_price(entry_prices, analysis.context.atr[rows])
     net_r = [
-        simulate_trade(history, row, session_index, column, stop_price)
+        simulate_trade(history, int(row), session_index, int(column), stop_price)
         for row, column, stop_price in zip(rows, columns, stop_prices, strict=True)
     ]
     session_date = pd.Timestamp(history.session_dates[session_index])

@@ -60,5 +60,5 @@ def select_proposals(scored: pd.DataFrame, min_confidence: float) -> pd.DataFram
     return scored.loc[selected_labels]
 
 
-def _get_quarters(table: pd.DataFrame) -> "pd.Series[pd.Period]":
-    return table["session_date"].dt.to_period("Q")
+def _get_quarters(table: pd.DataFrame) -> pd.PeriodIndex:
+    return pd.PeriodIndex(table["session_date"], freq="Q")
