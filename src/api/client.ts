@@ -12,20 +12,26 @@ import type { Schemas } from './types';
 export type ApiClient = Client<paths>;
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+const SERVER_TIME_HEADER = 'X-Server-Time';
+
+/** False for the error page of a proxy in front of an unavailable API. */
+function isApiResponse({ headers }: Response): boolean {
+  return headers.has(SERVER_TIME_HEADER) || headers.get('Content-Type') === 'application/json';
+}
 
 /** Returns a fetch that aborts after timeoutMs. A slow request passes one as its fetch option. */
 export function createTimeoutFetch(timeoutMs: number) {
   return async (request: Request): Promise<Response> => {
     const signal = AbortSignal.timeout(timeoutMs);
     const response = await fetch(request, { signal }).catch(() => null);
-    // A response without this header came from a proxy in front of an unavailable API.
-    const serverTimestamp = response?.headers.get('X-Server-Time');
-    useConnectivityStore.setState({ isServerReachable: Boolean(serverTimestamp) });
-    if (!response || !serverTimestamp) {
+    const isServerReachable = response !== null && isApiResponse(response);
+    useConnectivityStore.setState({ isServerReachable });
+    if (!isServerReachable) {
       const code = signal.aborted ? 'timeout' : 'unreachable';
       throw new ApiError({ code, message: errorText[code] }, null);
     }
-    syncServerClock(serverTimestamp);
+    const serverTimestamp = response.headers.get(SERVER_TIME_HEADER);
+    if (serverTimestamp) syncServerClock(serverTimestamp);
     return response;
   };
 }

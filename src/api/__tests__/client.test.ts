@@ -53,6 +53,16 @@ test('treats a proxy error page as an unreachable server', async () => {
   await expect(requestMe()).rejects.toMatchObject({ code: 'unreachable', status: null });
 });
 
+test('does not treat an internal server error as an outage', async () => {
+  const body = JSON.stringify({ code: 'internal_error', message: 'Something went wrong.' });
+  const headers = { 'Content-Type': 'application/json' };
+  installFakeApi({ 'GET /me': () => new Response(body, { status: 500, headers }) });
+
+  await expect(requestMe()).rejects.toMatchObject({ code: 'internal_error', status: 500 });
+
+  expect(useConnectivityStore.getState().isServerReachable).toBe(true);
+});
+
 test('times out after 10 seconds', async () => {
   installFakeApi({ 'GET /me': respondNever });
   const failure = requestMe().catch((error) => error);
