@@ -14,6 +14,10 @@ from sayso.engine import OutcomeReason, Setup
 
 SIGNAL_LIFETIME = timedelta(minutes=5)
 
+# For sweeps over all users. Statistics usually show no pending signal, so the planner would also
+# scan this condition's index to update one signal; the redundant second term prevents that.
+IS_UNDECIDED = text("state = 'pending' AND decided_at IS NULL")
+
 
 class SignalState(StrEnum):
     PENDING = "pending"
@@ -94,7 +98,7 @@ class Signal(Base):
             postgresql_nulls_not_distinct=True,
         ),
         Index(None, "user_id", "trading_date"),
-        Index(None, "expires_at", postgresql_where=text("state = 'pending'")),
+        Index(None, "expires_at", postgresql_where=IS_UNDECIDED),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sayso.signals.errors import SignalNotFoundError
-from sayso.signals.models import Candidate, Signal, SignalState
+from sayso.signals.models import IS_UNDECIDED, Candidate, Signal
 
 
 def get_user_signal(session: Session, user_id: uuid.UUID, signal_id: uuid.UUID) -> Signal:
@@ -29,9 +29,7 @@ def list_signals_of_day(session: Session, user_id: uuid.UUID, trading_date: date
 
 
 def list_pending_symbols(session: Session, now: datetime) -> list[str]:
-    statement = select(Signal.symbol).where(
-        Signal.state == SignalState.PENDING, Signal.expires_at > now
-    )
+    statement = select(Signal.symbol).where(IS_UNDECIDED, Signal.expires_at > now)
     return list(session.scalars(statement.distinct()))
 
 

@@ -6,12 +6,13 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
+from sayso.core.database import match_any_id
 from sayso.core.trading_mode import TradingMode
 from sayso.event_log.models import LogEventKind
 from sayso.event_log.recording import record_events
 from sayso.signals.locking import lock_users
 from sayso.signals.log_events import build_signal_event
-from sayso.signals.models import Signal, SignalState
+from sayso.signals.models import IS_UNDECIDED, Signal, SignalState
 from sayso.signals.transitions import transition_signals
 from sayso.users.models import User
 
@@ -62,11 +63,10 @@ def expire_signal_if_overdue(session: Session, signal: Signal, now: datetime) ->
 
 
 def expire_overdue_signals(session: Session, now: datetime, max_count: int) -> int:
-    overdue_ids = (
+    overdue_ids = session.scalars(
         select(Signal.id)
-        .where(Signal.state == SignalState.PENDING, Signal.expires_at <= now)
+        .where(IS_UNDECIDED, Signal.expires_at <= now)
         .limit(max_count)
         .with_for_update(key_share=True, skip_locked=True)
-        .cte()
-    )
-    return withdraw_signals(session, Signal.id == overdue_ids.c.id, TIMEOUT_REASON, now)
+    ).all()
+    return withdraw_signals(session, match_any_id(Signal.id, overdue_ids), TIMEOUT_REASON, now)
