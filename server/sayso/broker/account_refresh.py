@@ -3,7 +3,7 @@
 import uuid
 from datetime import timedelta
 
-from sqlalchemy import select, true, update
+from sqlalchemy import any_, func, select, true, update
 from sqlalchemy.orm import Session
 
 from sayso.broker.account_state import fetch_account_state
@@ -65,11 +65,11 @@ def schedule_account_refreshes(runtime: Runtime) -> None:
         .order_by(BrokerConnection.next_refresh_at)
         .limit(MAX_REFRESHES_PER_SWEEP)
         .with_for_update(key_share=True, skip_locked=True)
-        .cte()
+        .scalar_subquery()
     )
     statement = (
         update(BrokerConnection)
-        .where(BrokerConnection.id == due_ids.c.id)
+        .where(BrokerConnection.id == any_(func.array(due_ids)))
         .values(next_refresh_at=market.at + REFRESH_INTERVAL)
         .returning(BrokerConnection.id)
     )
