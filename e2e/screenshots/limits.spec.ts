@@ -1,5 +1,5 @@
-import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { captureLoadingAndError } from '../support/responses';
 
 test('limits', async ({ page, context, app, user, captureScreen }) => {
   await user.connectBrokerage();
@@ -29,11 +29,5 @@ test('limits', async ({ page, context, app, user, captureScreen }) => {
   await captureScreen('limits-offline');
 });
 
-test('limits loading and error', async ({ page, app, user, captureScreen }) => {
-  await page.route(`${apiUrl}/limits`, () => {});
-  await app.launchAs(user, '/limits');
-  await expect(page.getByTestId('limits-screen').getByTestId('skeleton')).toBeVisible();
-  await captureScreen('limits-loading');
-  await expect(app.getButton('Retry')).toBeVisible({ timeout: 30_000 });
-  await captureScreen('limits-error');
-});
+test('limits loading and error', ({ page, app, user }) =>
+  captureLoadingAndError(page, '/limits', 'limits', () => app.launchAs(user, '/limits')));

@@ -1,7 +1,6 @@
 import { createEmptyTrackRecord, createTrackRecord } from '../../test/factories/track-record';
-import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-import { replaceResponse } from '../support/replace-response';
+import { captureLoadingAndError, replaceResponse } from '../support/responses';
 
 test('track record with history', async ({ page, context, app, user, captureScreen }) => {
   await replaceResponse(page, '/track-record', createTrackRecord());
@@ -13,7 +12,7 @@ test('track record with history', async ({ page, context, app, user, captureScre
   await page.getByRole('radio', { name: 'Your results' }).click();
   await captureScreen('track-record-results');
   await context.setOffline(true);
-  await expect(page.getByText('Offline')).toBeVisible();
+  await expect(page.getByTestId('track-record-screen').getByText('Offline')).toBeVisible();
   await captureScreen('track-record-offline');
 });
 
@@ -28,11 +27,7 @@ test('track record without history', async ({ page, app, user, captureScreen }) 
   await captureScreen('track-record-short-history');
 });
 
-test('track record loading and error', async ({ page, app, user, captureScreen }) => {
-  await page.route(`${apiUrl}/track-record`, () => {});
-  await app.launchAs(user, '/track-record');
-  await expect(page.getByTestId('track-record-screen').getByTestId('skeleton')).toBeVisible();
-  await captureScreen('track-record-loading');
-  await expect(app.getButton('Retry')).toBeVisible({ timeout: 30_000 });
-  await captureScreen('track-record-error');
-});
+test('track record loading and error', ({ page, app, user }) =>
+  captureLoadingAndError(page, '/track-record', 'track-record', () =>
+    app.launchAs(user, '/track-record'),
+  ));

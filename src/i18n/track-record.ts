@@ -12,8 +12,7 @@ export const trackRecordText = {
 
   empty: {
     title: 'No results yet',
-    message:
-      'A trade appears here when it closes, and every proposal after its fifth trading day.',
+    message: 'A trade appears here when it closes, and every proposal after its fifth trading day.',
     action: 'See the engine’s record',
   },
 

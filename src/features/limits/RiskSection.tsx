@@ -20,6 +20,7 @@ const POSITION_COUNT_RANGE = { min: 1, max: 30 };
 // The stepper counts basis points, because adding fractions accumulates rounding errors.
 const DAILY_LOSS_RANGE = { min: 50, max: 1000, step: 50 };
 const BASIS_POINTS_PER_UNIT = 10_000;
+const STEPPER_VALUE_WIDTH = 48;
 
 export function RiskSection({ limits, usage, disabled, onChange }: Props) {
   return (
@@ -35,6 +36,7 @@ export function RiskSection({ limits, usage, disabled, onChange }: Props) {
                 {...POSITION_COUNT_RANGE}
                 label={text.positions}
                 value={limits.maxOpenPositions}
+                valueWidth={STEPPER_VALUE_WIDTH}
                 disabled={disabled}
                 onChange={(maxOpenPositions) => onChange({ maxOpenPositions })}
               />
@@ -57,6 +59,7 @@ export function RiskSection({ limits, usage, disabled, onChange }: Props) {
                 label={text.dailyLoss}
                 value={Math.round(limits.dailyLossFraction * BASIS_POINTS_PER_UNIT)}
                 formatValue={(basisPoints) => formatPercent(basisPoints / BASIS_POINTS_PER_UNIT, 1)}
+                valueWidth={STEPPER_VALUE_WIDTH}
                 disabled={disabled}
                 onChange={(basisPoints) =>
                   onChange({ dailyLossFraction: basisPoints / BASIS_POINTS_PER_UNIT })

@@ -26,6 +26,8 @@ type Props = {
 
 const text = limitsText.schedule;
 
+const TIME_VALUE_WIDTH = 88;
+
 function listPresets({ minuteCount }: LocalWindow) {
   const third = minuteCount / 3;
   return [
@@ -47,6 +49,7 @@ export function ScheduleSheet({ localWindow, initialRange, onSave, onDismiss }: 
   );
   const stepperProps = {
     step: SCHEDULE_STEP_MINUTES,
+    valueWidth: TIME_VALUE_WIDTH,
     formatValue: (offset: number) => formatMinuteOfDay(getMinuteOfDay(localWindow, offset)),
   };
 

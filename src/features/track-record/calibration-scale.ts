@@ -33,7 +33,7 @@ export function computeAxis(points: CalibrationPoint[]): Axis {
 }
 
 export function listAxisTicks({ min, max }: Axis): number[] {
-  return [0, 0.25, 0.5, 0.75, 1].map((fraction) => min + fraction * (max - min));
+  return [min, AXIS_CENTER, max];
 }
 
 export function getAxisPosition(rate: number, { min, max }: Axis): `${number}%` {
