@@ -12,6 +12,7 @@ from pydantic import BaseModel
 from sqlalchemy import delete, select
 
 from sayso.core.runtime import Runtime
+from sayso.notifications.claiming import build_claim_condition
 from sayso.notifications.models import OutboxSocketEvent
 from sayso.notifications.socket_events import PriceUpdatePayload
 
@@ -47,17 +48,13 @@ def deliver_socket_events(runtime: Runtime) -> None:
 
 def deliver_socket_batch(runtime: Runtime) -> int:
     """Publish the oldest events and return their count. A failed publish deletes none."""
-    claimed = (
-        select(OutboxSocketEvent.id)
-        .order_by(OutboxSocketEvent.id)
-        .limit(SOCKET_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-        .cte()
+    oldest_ids = (
+        select(OutboxSocketEvent.id).order_by(OutboxSocketEvent.id).limit(SOCKET_BATCH_SIZE)
     )
     with runtime.session_factory.begin() as session:
         rows = session.execute(
             delete(OutboxSocketEvent)
-            .where(OutboxSocketEvent.id == claimed.c.id)
+            .where(build_claim_condition(OutboxSocketEvent, oldest_ids))
             .returning(*OutboxSocketEvent.__table__.columns)
             .execution_options(synchronize_session=False)
         ).all()

@@ -1,24 +1,30 @@
 """Sends a batch of the outbox's pushes to every device of their users."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import partial
 
 import structlog
-from sqlalchemy import case, select, update
+from sqlalchemy import select, update
 
+from sayso.core.clock import Clock
 from sayso.core.runtime import Runtime
-from sayso.notifications.claiming import claim_due_rows, delete_rows
+from sayso.notifications.claiming import FIRST_RETRY_DELAY, claim_due_rows, delete_rows
 from sayso.notifications.models import OutboxPush, PushCategory
 from sayso.notifications.outbox import PUSH_DELIVERY_TASK_NAME
 from sayso.notifications.push.availability import create_push_gateways
-from sayso.notifications.push.gateway import PushGateway, PushResult
+from sayso.notifications.push.gateway import PUSH_TIMEOUT_SECONDS, PushGateway, PushResult
 from sayso.users.models import AuthSession, User
 
 logger = structlog.get_logger()
 
 PUSH_BATCH_SIZE = 200
 CONCURRENT_REQUEST_COUNT = 8
+# However slow a gateway is, a batch frees its worker before another one can claim its rows.
+SEND_WINDOW = FIRST_RETRY_DELAY - timedelta(seconds=PUSH_TIMEOUT_SECONDS)
 
 
 @dataclass(frozen=True)
@@ -39,8 +45,9 @@ def deliver_pushes(runtime: Runtime) -> None:
     if not pushes:
         return
     requests = list_push_requests(runtime, pushes)
+    deadline = runtime.clock.get_time() + SEND_WINDOW
     with ThreadPoolExecutor(CONCURRENT_REQUEST_COUNT) as executor:
-        results = list(executor.map(send_request, requests))
+        results = list(executor.map(partial(send_request, runtime.clock, deadline), requests))
 
     dead_tokens = set()
     finished_pushes = set(pushes)
@@ -56,26 +63,37 @@ def deliver_pushes(runtime: Runtime) -> None:
 def list_push_requests(runtime: Runtime, pushes: Sequence[OutboxPush]) -> list[PushRequest]:
     """Pair each push that its user has not muted with each of that user's reachable devices."""
     gateways = create_push_gateways(runtime)
-    push_by_id = {push.id: push for push in pushes}
-    is_toggle_on = case(
-        (OutboxPush.category == PushCategory.PROPOSAL, User.notifications_on),
-        else_=User.trade_alerts_on,
-    )
     with runtime.session_factory() as session:
-        rows = session.execute(
-            select(OutboxPush.id, AuthSession.push_token, AuthSession.push_platform)
-            .join_from(OutboxPush, User)
-            .join(AuthSession)
-            .where(OutboxPush.id.in_(push_by_id), AuthSession.push_platform.in_(gateways))
-            .where(is_toggle_on)
-            .order_by(OutboxPush.priority, OutboxPush.id)
+        devices = session.execute(
+            select(
+                AuthSession.user_id,
+                AuthSession.push_token,
+                AuthSession.push_platform,
+                User.notifications_on,
+                User.trade_alerts_on,
+            )
+            .join(User)
+            .where(AuthSession.user_id.in_({push.user_id for push in pushes}))
+            .where(AuthSession.push_platform.in_(gateways))
         ).all()
-    return [
-        PushRequest(push_by_id[row.id], row.push_token, gateways[row.push_platform]) for row in rows
-    ]
+    devices_by_user_id = defaultdict(list)
+    for device in devices:
+        devices_by_user_id[device.user_id].append(device)
+
+    requests = []
+    for push in sorted(pushes, key=lambda push: (push.priority, push.id)):
+        is_proposal = push.category == PushCategory.PROPOSAL
+        for device in devices_by_user_id[push.user_id]:
+            is_toggle_on = device.notifications_on if is_proposal else device.trade_alerts_on
+            if is_toggle_on:
+                gateway = gateways[device.push_platform]
+                requests.append(PushRequest(push, device.push_token, gateway))
+    return requests
 
 
-def send_request(request: PushRequest) -> PushResult:
+def send_request(clock: Clock, deadline: datetime, request: PushRequest) -> PushResult:
+    if clock.get_time() >= deadline:
+        return PushResult.TRANSIENT_FAILURE
     try:
         return request.gateway.send_push(request.push, request.push_token)
     except Exception:
