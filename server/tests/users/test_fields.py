@@ -1,6 +1,6 @@
 import pytest
 
-from sayso.users.fields import normalize_display_name, normalize_email
+from sayso.users.fields import compute_display_name_key, normalize_display_name, normalize_email
 
 
 @pytest.mark.parametrize(
@@ -35,6 +35,9 @@ def test_malformed_email_is_refused(typed_email):
         ("A\u200bd\u202ea", "Ada"),
         ("山田太郎", "山田太郎"),
         ("प्रिया", "प्रिया"),
+        ("Ada 👩\u200d💻", "Ada 👩\u200d💻"),
+        ("Ada ❤\ufe0f", "Ada ❤\ufe0f"),
+        ("\u06af\u0644\u200c\u0631\u062e", "\u06af\u0644\u200c\u0631\u062e"),
         ("x" * 20, "x" * 20),
     ],
 )
@@ -57,3 +60,7 @@ def test_display_name_is_normalized(typed_name, expected_name):
 def test_unusable_display_name_is_refused_with_its_cause(typed_name, expected_message):
     with pytest.raises(ValueError, match=expected_message):
         normalize_display_name(typed_name)
+
+
+def test_shaping_characters_do_not_make_a_name_unique():
+    assert compute_display_name_key("Ada ❤\ufe0f") == "ada ❤"
