@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from sayso.core.clock import Clock
 from sayso.core.database import create_database_engine
+from sayso.core.http2_transport import ExclusiveHttp2Transport
 from sayso.core.rate_limits import RateLimiter
 from sayso.core.settings import Settings
 from sayso.core.task_queue import CeleryTaskQueue, TaskQueue, create_session_factory
@@ -58,5 +59,5 @@ def create_http_client() -> httpx.Client:
         # Requests of all users share this client, so it stores no cookie.
         cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
         # APNs accepts HTTP/2 only.
-        mounts={"https://*.push.apple.com": httpx.HTTPTransport(http2=True)},
+        mounts={"https://*.push.apple.com": ExclusiveHttp2Transport()},
     )
