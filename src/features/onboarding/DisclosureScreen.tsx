@@ -13,28 +13,24 @@ export function DisclosureScreen() {
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   return (
-    <Screen
-      contentStyle={styles.content}
-      footer={
-        <Button
-          label={disclosureText.continue}
-          disabled={!isAcknowledged}
-          onPress={acceptDisclosure}
-        />
-      }
-    >
+    <Screen contentStyle={styles.content}>
       <Logo />
       <Text variant="headline" role="heading">
         {disclosureText.title}
       </Text>
       <Text color="textSecondary">{disclosureText.subtitle}</Text>
       <DisclosureList />
-      {/* Not in the footer: on a small screen, reaching the box scrolls the whole text into view. */}
+      {/* Not a footer: on a small screen, reaching the box scrolls the whole text into view. */}
       <View style={styles.acknowledgement}>
         <Checkbox
           label={disclosureText.acknowledge}
           value={isAcknowledged}
           onChange={setIsAcknowledged}
+        />
+        <Button
+          label={disclosureText.continue}
+          disabled={!isAcknowledged}
+          onPress={acceptDisclosure}
         />
       </View>
     </Screen>
@@ -42,6 +38,6 @@ export function DisclosureScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xl, paddingBottom: 0 },
-  acknowledgement: { marginTop: 'auto' },
+  content: { paddingTop: spacing.xl, paddingBottom: spacing.md },
+  acknowledgement: { gap: spacing.sm, marginTop: 'auto' },
 });
