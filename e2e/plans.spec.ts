@@ -72,7 +72,10 @@ test('a live trade: subscribe, verify email, confirm, connect, confirm the order
   await expect(page.getByText('Waiting for the fill').first()).toBeVisible();
   await control.fillOrders();
 
-  await expect(page.getByText(`Bought ${qty} ${symbol}`).first()).toBeVisible();
+  await app.openTab('Trades');
+  await expect(
+    page.getByRole('button', { name: `Bought ${qty} ${symbol} at` }).first(),
+  ).toBeVisible();
   const { positions } = await user.callApi('GET', '/positions');
   expect(positions).toMatchObject([{ mode: 'live', qty, symbol }]);
 });

@@ -28,7 +28,7 @@ test('tiers, leaderboard and story cards', async ({ app, captureScreen, context,
   await app.tapButton('Dusk story card, unlocked');
   await expect(page.getByRole('radio', { name: 'Dusk' })).toBeChecked();
   await captureScreen('season-story-cards');
-  await page.keyboard.press('Escape');
+  await app.getButton('Close').click({ position: { x: 8, y: 8 } });
 
   await context.setOffline(true);
   await expect(page.getByTestId('offline-banner').last()).toBeVisible();

@@ -1,18 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 
 import { captureScreen } from './capture-screen';
-import { apiPort } from './environment';
+import { apiUrl } from './environment';
 
 const OUTAGE_ERROR = {
   code: 'service_unavailable',
   message: 'Sayso is unavailable right now. Try again in a moment.',
 };
 
-const buildUrlPattern = (path: string) => `http://*:${apiPort}${path}`;
-
 /** Replaces fields of an API response, for a screenshot of a state that is slow to reach. */
 export async function replaceResponse(page: Page, path: string, fields: object, status = 200) {
-  await page.route(buildUrlPattern(path), async (route) => {
+  await page.route(apiUrl + path, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, status, json: { ...(await response.json()), ...fields } });
   });
@@ -25,7 +23,7 @@ export async function captureLoadingAndError(
   name: string,
   openScreen: () => Promise<void>,
 ) {
-  await page.route(buildUrlPattern(path), () => {});
+  await page.route(apiUrl + path, () => {});
   await openScreen();
   await expect(page.getByTestId('skeleton').last()).toBeVisible();
   await captureScreen(page, `${name}-loading`);

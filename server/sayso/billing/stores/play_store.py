@@ -3,6 +3,8 @@
 import uuid
 from datetime import datetime
 
+from pydantic import Field
+
 from sayso.billing.models import Store, SubscriptionStatus
 from sayso.billing.stores.client import (
     StoreSubscription,
@@ -58,7 +60,7 @@ class AccountIdentifiers(ResponseSchema):
 class SubscriptionPurchase(ResponseSchema):
     subscription_state: str
     acknowledgement_state: str | None = None
-    line_items: list[LineItem]
+    line_items: list[LineItem] = Field(min_length=1)
     linked_purchase_token: str | None = None
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
     # An empty object for a test purchase.

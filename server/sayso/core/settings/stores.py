@@ -1,6 +1,7 @@
-from pydantic import BaseModel, SecretStr
+from pydantic import BaseModel
 from pydantic_settings import BaseSettings
 
+from sayso.core.settings.pem import PemCertificate, PemPrivateKey
 from sayso.core.settings.service_account import GoogleServiceAccount
 
 
@@ -9,10 +10,10 @@ class AppStoreCredentials(BaseModel):
     app_id: int
     issuer_id: str
     key_id: str
-    # The In-App Purchase key, in PEM format.
-    private_key: SecretStr
-    # "Apple Root CA - G3" in PEM format: the only root that a signed transaction may chain to.
-    root_certificate: str
+    # The In-App Purchase key.
+    private_key: PemPrivateKey
+    # "Apple Root CA - G3": the only root that a signed transaction may chain to.
+    root_certificate: PemCertificate
 
 
 class StoreSettings(BaseSettings):
