@@ -51,7 +51,9 @@ def create_signals(
     insert_rows(session, Signal, [shared_values | vars(proposal) for proposal in proposals])
     record_events(session, [build_event(candidate, proposal, now) for proposal in proposals])
     messages = [
-        SocketMessage(proposal.user_id, SignalNewPayload(signal_id=proposal.id))
+        SocketMessage(
+            proposal.user_id, SignalNewPayload(message_id=proposal.id, signal_id=proposal.id)
+        )
         for proposal in proposals
     ]
     add_socket_events(session, messages, now)

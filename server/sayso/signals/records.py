@@ -2,10 +2,12 @@
 
 import uuid
 from collections import defaultdict
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
-from typing import Any
+from functools import partial
+from typing import Any, TypeVar
 
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Integer, and_, cast, func, select
@@ -19,8 +21,10 @@ from sayso.signals.withdrawal import TIMEOUT_REASON
 # A rate from fewer results is mostly chance, so none is reported.
 MIN_SAMPLE_SIZE = 30
 
-ENGINE_RECORD_CACHE_KEY = "engine_record"
-ENGINE_RECORD_CACHE_LIFETIME = timedelta(minutes=15)
+ENGINE_RECORD_KEY = "engine_record"
+CACHE_LIFETIME = timedelta(hours=12)
+
+Value = TypeVar("Value")
 
 
 class DecisionGroup(StrEnum):
@@ -72,7 +76,10 @@ class EngineRecord:
     totals_by_confidence_percent: dict[int, OutcomeTotals]
 
 
+DecisionTotals = dict[DecisionGroup, OutcomeTotals]
+
 ENGINE_RECORD_ADAPTER = TypeAdapter(EngineRecord)
+DECISION_TOTALS_ADAPTER = TypeAdapter(DecisionTotals)
 
 TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
     func.count(),
@@ -84,18 +91,23 @@ TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
 IS_FINAL = and_(CandidateOutcome.net_r.is_not(None), CandidateOutcome.next_bar_at.is_(None))
 
 
+def read_through_cache(
+    runtime: Runtime, key: str, adapter: TypeAdapter[Value], compute_value: Callable[[], Value]
+) -> Value:
+    if cached_json := runtime.redis.get(key):
+        return adapter.validate_json(cached_json)
+    value = compute_value()
+    runtime.redis.set(key, adapter.dump_json(value), ex=CACHE_LIFETIME)
+    return value
+
+
 def load_engine_record(runtime: Runtime, session: Session) -> EngineRecord:
-    """Every signal shows this record, and it is the same for all users, so it is cached."""
-    if cached_json := runtime.redis.get(ENGINE_RECORD_CACHE_KEY):
-        return ENGINE_RECORD_ADAPTER.validate_json(cached_json)
-    record = compute_engine_record(session)
-    record_json = ENGINE_RECORD_ADAPTER.dump_json(record)
-    runtime.redis.set(ENGINE_RECORD_CACHE_KEY, record_json, ex=ENGINE_RECORD_CACHE_LIFETIME)
-    return record
+    compute_record = partial(compute_engine_record, session)
+    return read_through_cache(runtime, ENGINE_RECORD_KEY, ENGINE_RECORD_ADAPTER, compute_record)
 
 
 def invalidate_engine_record(runtime: Runtime) -> None:
-    runtime.redis.delete(ENGINE_RECORD_CACHE_KEY)
+    runtime.redis.delete(ENGINE_RECORD_KEY)
 
 
 def compute_engine_record(session: Session) -> EngineRecord:
@@ -114,8 +126,16 @@ def compute_engine_record(session: Session) -> EngineRecord:
 
 
 def load_decision_totals(
-    session: Session, user_id: uuid.UUID
-) -> dict[DecisionGroup, OutcomeTotals]:
+    runtime: Runtime, session: Session, user_id: uuid.UUID, engine_record: EngineRecord
+) -> DecisionTotals:
+    # The totals change only when outcomes become final, which also changes this count.
+    final_count = sum(totals.sample_size for totals in engine_record.totals_by_setup.values())
+    key = f"decision_totals:{user_id}:{final_count}"
+    compute_totals = partial(compute_decision_totals, session, user_id)
+    return read_through_cache(runtime, key, DECISION_TOTALS_ADAPTER, compute_totals)
+
+
+def compute_decision_totals(session: Session, user_id: uuid.UUID) -> DecisionTotals:
     # Connecting withdraws sample signals and proposes them again; they must not count twice.
     is_withdrawn_sample = and_(
         Signal.connection_id.is_(None), Signal.reason.is_not(None), Signal.reason != TIMEOUT_REASON

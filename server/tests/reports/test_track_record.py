@@ -7,7 +7,7 @@ from sayso.engine import Setup
 from sayso.reports.track_record.calibration import build_calibration
 from sayso.signals.candidates import build_open_outcome
 from sayso.signals.models import SignalState
-from sayso.signals.records import OutcomeTotals
+from sayso.signals.records import OutcomeTotals, invalidate_engine_record
 from tests.factories.broker import create_connection
 from tests.factories.signals import create_candidate, create_outcome, create_signal
 from tests.factories.trading import create_closed_position, create_position
@@ -154,6 +154,17 @@ def test_cached_record_equals_the_computed_one(client, session):
     first_response, second_response = client.get("/track-record"), client.get("/track-record")
 
     assert first_response.json() == second_response.json()
+
+
+def test_new_outcome_replaces_the_cached_decisions(client, runtime, session, user):
+    candidate = create_candidate(session)
+    create_signal(session, user, candidate=candidate, state=SignalState.SKIPPED)
+    client.get("/track-record")
+
+    create_outcome(session, candidate, net_r=1)
+    invalidate_engine_record(runtime)
+
+    assert get_section(client, "decisions", "decision")["skipped"]["record"]["sampleSize"] == 1
 
 
 def test_backtest_is_labelled_and_not_counted_in_the_setups(client):

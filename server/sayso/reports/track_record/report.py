@@ -11,13 +11,14 @@ from sayso.users.models import User
 
 def build_track_record(runtime: Runtime, session: Session, user: User) -> TrackRecord:
     engine_record = load_engine_record(runtime, session)
+    decision_totals = load_decision_totals(runtime, session, user.id, engine_record)
     return TrackRecord(
         active_mode=user.active_mode,
         min_sample_size=MIN_SAMPLE_SIZE,
         realized=load_realized_records(session, user.id),
         decisions=[
             DecisionRecord(decision=decision, record=totals)
-            for decision, totals in load_decision_totals(session, user.id).items()
+            for decision, totals in decision_totals.items()
         ],
         setups=[
             SetupRecord(setup=setup, setup_name=setup.display_name, record=totals)
