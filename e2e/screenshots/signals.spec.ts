@@ -128,6 +128,17 @@ test.describe('paper account', () => {
     await expect(app.getButton('Approve')).toBeEnabled();
     await control.setBrokerOutage(true);
     await app.tapButton('Approve');
+    await expect(page.getByTestId('offline-banner')).toBeVisible();
+    await expect(page.getByTestId('toast')).toBeHidden();
+    await captureScreen('signals-brokerage-outage');
+  });
+
+  test('refused approval', async ({ page, app, user, control, captureScreen }) => {
+    const symbol = await control.scriptBreakout();
+    await user.openPosition(symbol);
+    await user.callApi('PATCH', '/limits', { maxOpenPositions: 1 });
+    await app.launchAs(user, '/signals');
+    await app.tapButton('Approve');
     await expect(page.getByTestId('decision-failure')).toBeVisible();
     await captureScreen('signals-approval-failed');
   });

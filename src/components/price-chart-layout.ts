@@ -28,10 +28,13 @@ function listPlacementOptions(levelY: number): LabelPlacement[] {
   ]);
 }
 
-function countCoveredPoints({ y, side }: LabelPlacement, pointYs: number[]): number {
+/** The number of points that a label hides, or Infinity if it hides the end dot. */
+function computeCoverageCost({ y, side }: LabelPlacement, pointYs: number[]): number {
+  const isCovered = (pointY: number) => Math.abs(pointY - y) <= LABEL_HEIGHT / 2;
+  if (side === 'right' && pointYs.slice(-1).some(isCovered)) return Infinity;
   const pointCount = Math.ceil(pointYs.length * LABEL_WIDTH_FRACTION);
   const sideYs = side === 'left' ? pointYs.slice(0, pointCount) : pointYs.slice(-pointCount);
-  return sideYs.filter((pointY) => Math.abs(pointY - y) <= LABEL_HEIGHT / 2).length;
+  return sideYs.filter(isCovered).length;
 }
 
 function isOverlapping(first: LabelPlacement, second: LabelPlacement): boolean {
@@ -51,7 +54,7 @@ export function computeLabelPlacements<Level extends { price: number }>(
     const placement = listPlacementOptions(projectPrice(level.price, domain, plotHeight))
       .filter((option) => !placements.some((other) => isOverlapping(option, other)))
       .reduce((best, option) =>
-        countCoveredPoints(option, pointYs) < countCoveredPoints(best, pointYs) ? option : best,
+        computeCoverageCost(option, pointYs) < computeCoverageCost(best, pointYs) ? option : best,
       );
     placements.push({ ...level, ...placement });
   }

@@ -35,7 +35,12 @@ export function PositionsScreen() {
     <Screen
       testID="positions-screen"
       onRefresh={query.refetch}
-      header={<TabHeader title={positionsText.title} mode={query.data?.mode} />}
+      header={
+        <TabHeader
+          title={positionsText.title}
+          mode={showsOtherMode ? otherMode : (query.data?.mode ?? activeMode)}
+        />
+      }
       footer={
         showsOtherMode &&
         activeMode && (

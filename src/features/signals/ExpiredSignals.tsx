@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListGroup, ListRow, SectionHeader } from '@/components';
 import { signalsText } from '@/i18n/signals';
-import { formatTime } from '@/lib/format-time';
 import type { SignalFeed } from '@/query/signals';
 
 type Props = { signals: SignalFeed['expiredToday'] };
@@ -15,13 +14,12 @@ export function ExpiredSignals({ signals }: Props) {
     <>
       <SectionHeader title={signalsText.expiredToday} />
       <ListGroup testID="expired-signals">
-        {signals.map(({ id, symbol, setupName, expiresAt }) => (
+        {signals.map(({ id, symbol, setupName }) => (
           <ListRow
             key={id}
             icon="clock"
             title={symbol}
             subtitle={setupName}
-            value={formatTime(expiresAt)}
             onPress={() => navigation.navigate('SignalDetail', { signalId: id })}
           />
         ))}

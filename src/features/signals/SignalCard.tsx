@@ -32,12 +32,13 @@ type Props = {
 // The chart takes the height that the header, the card's text, the buttons and the tabs leave.
 const HEIGHT_WITHOUT_CHART = 624;
 const MIN_CHART_HEIGHT = 96;
-const MAX_CHART_HEIGHT = 200;
+const MAX_CHART_HEIGHT = 220;
+const NARROW_WINDOW_WIDTH = 360;
 
 export function SignalCard({ signal, decisions, onDecide }: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const availableHeight = windowHeight - insets.top - insets.bottom - HEIGHT_WITHOUT_CHART;
   const chartHeight = Math.min(MAX_CHART_HEIGHT, Math.max(MIN_CHART_HEIGHT, availableHeight));
@@ -58,7 +59,7 @@ export function SignalCard({ signal, decisions, onDecide }: Props) {
     .onStart(() => openDetail());
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, windowWidth < NARROW_WINDOW_WIDTH && styles.narrowCard]}>
       <GestureDetector gesture={tapGesture}>
         <View
           accessible
@@ -129,6 +130,7 @@ function CardLink({ label, icon, expanded, onPress }: CardLinkProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: spacing.xs, borderRadius: radii.sheet },
+  narrowCard: { paddingHorizontal: spacing.md },
   summary: { gap: spacing.md },
   row: {
     flexDirection: 'row',

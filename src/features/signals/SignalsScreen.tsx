@@ -40,6 +40,7 @@ export function SignalsScreen() {
         />
       }
       footer={
+        feedQuery.data &&
         (topSignal !== undefined || needsBrokerage) && (
           <DecisionButtons
             key={topSignal?.id}

@@ -28,9 +28,14 @@ export function describeApproval(symbol: string, outcome: DecisionOutcome): Toas
   return describeOrderResult(symbol, outcome);
 }
 
+/** A lost response or a failure inside the server can come after the order was sent. */
+function isOutcomeUnknown(error: Error): boolean {
+  if (!(error instanceof ApiError)) return true;
+  return error.status === null || ['internal_error', 'service_unavailable'].includes(error.code);
+}
+
 export function describeFailure(error: Error, { signal, decision }: DecisionRequest): Toast {
-  // Without a response, the order may have been sent.
-  if (decision === 'approve' && error instanceof ApiError && error.status === null) {
+  if (decision === 'approve' && isOutcomeUnknown(error)) {
     return {
       kind: 'error',
       message: text.unanswered(signal.symbol),

@@ -66,8 +66,12 @@ test('a failed request brings the card back with the reason', async () => {
   expect(screen.getByTestId('decision-failure')).toHaveTextContent(/You have paused proposals/);
 });
 
-test('an unanswered approval is not reported as a failure', async () => {
-  await approveWithResponse(failWithNetworkError);
+test.each([
+  ['a lost response', failWithNetworkError],
+  ['a server error', respondWithError(500, 'internal_error', 'Try again.')],
+  ['a database outage', respondWithError(503, 'service_unavailable', 'Try again.')],
+])('after %s the outcome of an approval is reported as unknown', async (_, response) => {
+  await approveWithResponse(response);
   expect(screen.getByTestId('toast')).toHaveTextContent(/can’t tell yet/);
 });
 
