@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, case, func, select, update
+from sqlalchemy import ColumnElement, any_, case, func, select, update
 from sqlalchemy.orm import Session
 
 from sayso.broker.models import BrokerConnection, ConnectionStatus
@@ -39,8 +39,11 @@ def lease_due_connections(
         .where(BrokerConnection.next_reconcile_at <= now, *conditions)
         .where(BrokerConnection.status == ConnectionStatus.CONNECTED)
         .with_for_update(key_share=True, skip_locked=True)
+        .correlate(None)
     )
-    return set_next_reconcile_at(session, BrokerConnection.id.in_(due_ids), now + LEASE_DURATION)
+    # An array is computed once. With IN, stale statistics can lead to a quadratic nested loop.
+    is_due = BrokerConnection.id == any_(func.array(due_ids.scalar_subquery()))
+    return set_next_reconcile_at(session, is_due, now + LEASE_DURATION)
 
 
 def schedule_reconciliation(

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
+from sayso.market_data.types import Split
 from sayso.trading.enums import ExitReason, PositionAlert
 from sayso.trading.models import Order, Position
 from sayso.trading.reconciliation.outside_sales import OutsideSale
@@ -46,6 +47,12 @@ class RequestClose:
 
 
 @dataclass(frozen=True)
+class RecordSplit:
+    position: Position
+    split: Split
+
+
+@dataclass(frozen=True)
 class RecordOutsideSale:
     position: Position
     sale: OutsideSale
@@ -63,6 +70,15 @@ class SetAlert:
     alert: PositionAlert | None
 
 
-BrokerageAction = CancelOrder | SubmitStop | ReplaceStop | SubmitMarketSell | ResendOrder
-RecordAction = RequestClose | RecordOutsideSale | DropStopChange | SetAlert
-Action = BrokerageAction | RecordAction
+Action = (
+    CancelOrder
+    | SubmitStop
+    | ReplaceStop
+    | SubmitMarketSell
+    | ResendOrder
+    | RequestClose
+    | RecordSplit
+    | RecordOutsideSale
+    | DropStopChange
+    | SetAlert
+)

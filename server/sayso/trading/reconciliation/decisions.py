@@ -13,6 +13,7 @@ from sayso.trading.reconciliation.actions import (
     CancelOrder,
     DropStopChange,
     RecordOutsideSale,
+    RecordSplit,
     ReplaceStop,
     RequestClose,
     ResendOrder,
@@ -22,6 +23,11 @@ from sayso.trading.reconciliation.actions import (
 from sayso.trading.reconciliation.alerts import decide_alert
 from sayso.trading.reconciliation.backoff import is_backing_off
 from sayso.trading.reconciliation.observation import Observation
+from sayso.trading.reconciliation.outside_sales import (
+    find_outside_sale,
+    find_split_in_outside_sales,
+    restate_fill,
+)
 from sayso.trading.reconciliation.splits import SplitEvidence
 from sayso.trading.reconciliation.trade import CONFIRMATION_DELAY, Trade, is_working_stop
 
@@ -45,12 +51,10 @@ def compute_reconciliation_actions(
     if trade.entry.is_open:
         return [*decide_alert(observed), *decide_entry(trade, now)]
 
-    position = observed.position
-    if not (trade.unknown_sell or observed.split_evidence):
-        if observed.outside_sale:
-            return [RecordOutsideSale(position, observed.outside_sale)]
-        if not position.close_requested_at and (reason := find_forced_exit_reason(observed)):
-            return [RequestClose(position, reason)]
+    if corrections := decide_missing_shares(observed):
+        return corrections
+    if reason := find_forced_exit_reason(observed):
+        return [RequestClose(observed.position, reason)]
     return [*decide_alert(observed), *decide_orders(observed)]
 
 
@@ -61,14 +65,28 @@ def decide_entry(trade: Trade, now: datetime) -> list[Action]:
     return cancel_orders([trade.entry]) if is_closing or has_timed_out else []
 
 
+def decide_missing_shares(observed: Observation) -> list[Action]:
+    """Missing shares are logged as sold only where the account's executions show the sale."""
+    position, splits = observed.position, observed.announced_splits
+    has_other_explanation = observed.trade.unknown_sell or observed.split_evidence
+    if has_other_explanation or not observed.has_confirmed_shortfall:
+        return []
+    fills = [restate_fill(fill, position, splits) for fill in observed.outside_fills]
+    if observed.holding is None and (split := find_split_in_outside_sales(position, splits, fills)):
+        return [RecordSplit(position, split)]
+    sale = find_outside_sale(position, position.qty - observed.held_qty, fills)
+    return [RecordOutsideSale(position, sale)] if sale else []
+
+
 def find_forced_exit_reason(observed: Observation) -> ExitReason | None:
     """The only two cases in which the app sells at market without being asked."""
     trade, position = observed.trade, observed.position
-    if trade.open_stops:
+    if position.close_requested_at or trade.open_sells or observed.split_evidence:
         return None
     rejected_stop = trade.find_last_rejection(OrderRole.ATTACHED_STOP, OrderRole.STANDALONE_STOP)
     is_leg_missing = trade.entry.status is OrderStatus.FILLED and not trade.entry.has_stop_leg
-    if position.stop_confirmed_at is None and (rejected_stop or is_leg_missing):
+    has_had_stop = position.stop_confirmed_at or position.stop_lost_at
+    if not has_had_stop and (rejected_stop or is_leg_missing):
         return ExitReason.STOP_NOT_ATTACHED
     if rejected_stop and observed.is_within(rejected_stop.ended_at, CONFIRMATION_DELAY):
         reason = rejected_stop.refusal_reason

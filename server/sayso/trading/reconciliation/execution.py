@@ -3,7 +3,6 @@
 from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass
-from datetime import datetime
 from functools import partial
 
 from sqlalchemy.orm import Session
@@ -19,19 +18,19 @@ from sayso.broker.errors import (
 from sayso.broker.types import BrokerOrder
 from sayso.core.clock import Clock
 from sayso.trading.announcements import announce_position_update
-from sayso.trading.enums import ExitReason, OrderRole, OrderStatus
-from sayso.trading.models import Order, Position
+from sayso.trading.enums import OrderRole, OrderStatus
+from sayso.trading.models import Order
 from sayso.trading.orders import acknowledge_order, add_order
 from sayso.trading.positions import set_close_request
 from sayso.trading.reconciliation import actions
-from sayso.trading.reconciliation.fill_recording import Fill, record_sale
+from sayso.trading.reconciliation.fill_recording import record_outside_sale
 from sayso.trading.reconciliation.order_recording import record_order_end
-from sayso.trading.reconciliation.outside_sales import OutsideSale
 from sayso.trading.reconciliation.protection_recording import (
     drop_stop_change,
     set_alert,
     update_protection_state,
 )
+from sayso.trading.reconciliation.split_recording import mark_obsolete_stops, record_split
 from sayso.trading.reconciliation.trade import Trade
 
 
@@ -65,6 +64,9 @@ class ActionExecutor:
             case actions.RequestClose(position, reason):
                 set_close_request(position, reason, now)
                 announce_position_update(session, position, now)
+            case actions.RecordSplit(position, split):
+                record_split(session, position, split, now)
+                mark_obsolete_stops(self.trade, position)
             case actions.RecordOutsideSale(position, sale):
                 record_outside_sale(session, position, sale, now)
             case actions.DropStopChange(position, message):
@@ -143,13 +145,3 @@ class ActionExecutor:
     def _commit_trade(self) -> None:
         update_protection_state(self.session, self.trade, self.clock.get_time())
         self.session.commit()
-
-
-def record_outside_sale(
-    session: Session, position: Position, sale: OutsideSale, now: datetime
-) -> None:
-    key = f"outside-sale:{position.id}:{position.sold_elsewhere_qty}"
-    position.sold_elsewhere_qty += sale.qty
-    position.shortfall_since = None
-    fill = Fill(sale.qty, sale.price, sale.at, key)
-    record_sale(session, position, ExitReason.SOLD_ELSEWHERE, fill, now)

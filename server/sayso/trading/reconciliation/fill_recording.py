@@ -18,6 +18,7 @@ from sayso.trading.enums import ExitReason
 from sayso.trading.messages import EXIT_LABELS
 from sayso.trading.models import Order, Position
 from sayso.trading.positions import end_position
+from sayso.trading.reconciliation.outside_sales import OutsideSale
 
 
 @dataclass(frozen=True)
@@ -73,6 +74,16 @@ def record_sale(
         category=PushCategory.PROTECTION if is_protection_failure else PushCategory.TRADE,
         push_type=PushType.EXIT,
     )
+
+
+def record_outside_sale(
+    session: Session, position: Position, sale: OutsideSale, now: datetime
+) -> None:
+    key = f"outside:{position.id}:{position.split_adjusted_through}:{position.sold_elsewhere_qty}"
+    position.sold_elsewhere_qty += sale.qty
+    position.shortfall_since = None
+    fill = Fill(sale.qty, sale.price, sale.at, key)
+    record_sale(session, position, ExitReason.SOLD_ELSEWHERE, fill, now)
 
 
 def compute_average_price(earlier_qty: int, earlier_price: Decimal | None, fill: Fill) -> Decimal:

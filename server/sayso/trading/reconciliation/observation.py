@@ -4,12 +4,11 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 
 from sayso.broker.types import BrokerFill, BrokerPosition
+from sayso.market_data.types import Split
 from sayso.trading.models import Position
 from sayso.trading.reconciliation.holdings import count_available_shares, count_held_shares
 from sayso.trading.reconciliation.outside_sales import (
-    OutsideSale,
     count_recently_sold_shares,
-    find_outside_sale,
 )
 from sayso.trading.reconciliation.splits import SplitEvidence
 from sayso.trading.reconciliation.trade import CONFIRMATION_DELAY, Trade
@@ -28,6 +27,7 @@ class Observation:
     holding: BrokerPosition | None
     has_outside_buy_order: bool = False
     is_trading_blocked: bool = False
+    announced_splits: Sequence[Split] = ()
     # A split that the position does not reflect.
     split_evidence: SplitEvidence | None = None
     # Executions in the symbol that the app did not cause. Read only when they can matter.
@@ -55,14 +55,6 @@ class Observation:
     @property
     def has_confirmed_shortfall(self) -> bool:
         return self.has_lasted(self.position.shortfall_since, CONFIRMATION_DELAY)
-
-    @property
-    def outside_sale(self) -> OutsideSale | None:
-        """The sales made elsewhere that explain a confirmed shortfall."""
-        if not self.has_confirmed_shortfall:
-            return None
-        missing_qty = self.position.qty - self.held_qty
-        return find_outside_sale(self.position, missing_qty, self.outside_fills)
 
     @property
     def is_close_due(self) -> bool:

@@ -64,6 +64,7 @@ def build_observations(
                 is_outside_buy(order, reading.trade, position.symbol)
                 for order in account.open_orders
             ),
+            announced_splits=reading.corporate_actions.splits,
             split_evidence=find_split_evidence(
                 position, reading.holding, reading.corporate_actions, market
             ),

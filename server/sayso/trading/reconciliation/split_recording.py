@@ -44,6 +44,7 @@ def rescale_position(position: Position, split: Split) -> None:
     position.split_adjusted_through = split.ex_date
     position.qty = compute_split_qty(position.qty, split)
     position.sold_qty = compute_split_qty(position.sold_qty, split)
+    position.sold_elsewhere_qty = compute_split_qty(position.sold_elsewhere_qty, split)
     stop_price = position.stop_price * split.old_rate / split.new_rate
     position.stop_price = round_down_to_increment(stop_price)
     position.avg_entry /= split.ratio

@@ -60,11 +60,11 @@ def find_split_evidence(
     corporate_actions: CorporateActions,
     market: MarketStatus,
 ) -> SplitEvidence | None:
+    if holding is None:
+        return None
     split = find_unapplied_split(position, corporate_actions, market)
     if split and was_held_through(position, split, get_new_york_date(market.at)):
         return SplitEvidence.STRONG
-    if holding is None:
-        return None
     if is_cost_basis_rescaled(position, holding):
         return SplitEvidence.STRONG
     price = holding.current_price

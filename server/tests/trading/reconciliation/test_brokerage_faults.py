@@ -88,6 +88,29 @@ def test_outage_keeps_the_time_of_the_last_confirmation(driver, position, fake_b
     assert driver.get_connection().is_reachable is False
 
 
+def test_failing_execution_list_delays_a_lost_stop_by_at_most_thirty_seconds(
+    driver, position, fake_broker
+):
+    fake_broker.add_fault("error", "list_activities", count=None)
+    driver.end_stop()
+    driver.reconcile_once()
+
+    driver.run_worker(seconds=30)
+
+    assert driver.list_active_stops() == [(10, 96)]
+
+
+def test_several_slow_closes_stay_within_the_request_budget(driver, fake_broker, client):
+    positions = [driver.open_position(symbol=symbol) for symbol in ("AMD", "META", "MU", "TSLA")]
+    fake_broker.switches.cancel_delay_seconds = 40
+    for position in positions:
+        client.post(f"/positions/{position.id}/close")
+
+    driver.run_worker(seconds=59)
+
+    assert driver.list_market_sell_quantities() == [10, 10, 10, 10]
+
+
 def test_market_data_outage_does_not_delay_a_lost_stop(driver, position, fake_broker, clock):
     clock.advance_time(hours=1)
     fake_broker.add_fault("unreachable", "market_data", count=None)

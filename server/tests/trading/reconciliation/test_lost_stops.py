@@ -58,6 +58,16 @@ def test_stop_cancelled_before_any_worker_saw_it_is_restored_not_sold(driver):
     assert driver.list_active_stops() == [(10, 96)]
 
 
+def test_rejection_after_an_unobserved_cancellation_is_retried_not_sold(driver, fake_broker):
+    driver.approve_signal()
+    driver.end_stop()
+    fake_broker.reject_next_order("unexpected refusal", 422)
+
+    driver.run_worker(minutes=1)
+
+    assert driver.list_active_stops() == [(10, 96)]
+
+
 def test_position_is_sold_when_the_price_is_already_below_a_lost_stop(
     driver, position, fake_broker
 ):

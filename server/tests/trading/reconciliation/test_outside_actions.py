@@ -1,5 +1,7 @@
 import pytest
 
+from tests.trading.driver import NEXT_OPEN
+
 
 def test_sale_made_elsewhere_is_logged_as_an_exit_at_its_price(
     driver, position, fake_broker, broker_account
@@ -46,6 +48,38 @@ def test_fractional_outside_sale_leaves_whole_shares_with_a_stop(
     driver.run_worker(minutes=1)
 
     assert (driver.get_position().qty, driver.list_active_stops()) == (9, [(9, 96)])
+
+
+@pytest.mark.parametrize(
+    ("sold_qty", "summary"), [(10, "Sold 10 NVDA at $100.00"), (4, "Sold 8 NVDA at $50.00")]
+)
+def test_outside_sale_noticed_only_after_a_split_books_its_true_result(
+    driver, position, fake_broker, broker_account, clock, sold_qty, summary
+):
+    fake_broker.sell_outside(broker_account, "NVDA", sold_qty)
+    clock.set_time(NEXT_OPEN)
+    fake_broker.apply_split("NVDA", new_rate=2)
+
+    driver.run_worker(minutes=1)
+
+    assert driver.list_events("sold") == [(summary, "Sold outside Sayso")]
+    assert driver.get_position().realized_pl == 0
+
+
+@pytest.mark.parametrize(
+    ("new_rate", "summary"), [("2", "Sold 20 NVDA at $50.00"), ("0.5", "Sold 5 NVDA at $200.00")]
+)
+def test_outside_sale_after_an_unobserved_split_books_its_true_result(
+    driver, position, fake_broker, broker_account, clock, new_rate, summary
+):
+    clock.set_time(NEXT_OPEN)
+    fake_broker.apply_split("NVDA", new_rate=new_rate)
+    fake_broker.sell_outside(broker_account, "NVDA")
+
+    driver.run_worker(minutes=1)
+
+    assert driver.list_events("sold", "protection_alert") == [(summary, "Sold outside Sayso")]
+    assert driver.get_position().realized_pl == 0
 
 
 def test_sale_of_the_users_own_shares_leaves_the_position_alone(
