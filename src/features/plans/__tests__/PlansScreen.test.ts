@@ -125,7 +125,9 @@ describe('Subscribe', () => {
 
     await pressButtonAfterLoad('Subscribe to Trader');
 
-    expect(await screen.findByText(/your plan hasn’t changed. Try again./)).toBeVisible();
+    expect(await screen.findByTestId('toast')).toHaveTextContent(
+      /your plan hasn’t changed. Try again./,
+    );
   });
 
   test('a purchase that the server could not verify stays unfinished', async () => {
@@ -135,7 +137,7 @@ describe('Subscribe', () => {
 
     await pressButtonAfterLoad('Subscribe to Trader');
 
-    expect(await screen.findByText(/you won’t be charged twice/)).toBeVisible();
+    expect(await screen.findByTestId('toast')).toHaveTextContent(/you won’t be charged twice/);
     expect(billing.finishPurchase).not.toHaveBeenCalled();
   });
 
@@ -179,7 +181,7 @@ describe('Restore Purchases', () => {
 
     await pressButtonAfterLoad('Restore Purchases');
 
-    expect(await screen.findByText('Trader restored.')).toBeVisible();
+    expect(await screen.findByTestId('toast')).toHaveTextContent(/Trader restored./);
   });
 
   test('says when there is nothing to restore', async () => {
@@ -187,7 +189,9 @@ describe('Restore Purchases', () => {
 
     await pressButtonAfterLoad('Restore Purchases');
 
-    expect(await screen.findByText('This store account has no active subscription.')).toBeVisible();
+    expect(await screen.findByTestId('toast')).toHaveTextContent(
+      /This store account has no active subscription./,
+    );
   });
 
   test('shows the reason why the server refused the purchase', async () => {
@@ -196,6 +200,6 @@ describe('Restore Purchases', () => {
 
     await pressButtonAfterLoad('Restore Purchases');
 
-    expect(await screen.findByText('Linked to another account.')).toBeVisible();
+    expect(await screen.findByTestId('toast')).toHaveTextContent(/Linked to another account./);
   });
 });

@@ -82,6 +82,7 @@ test.each([
 test('a share that fails says so and earns nothing', async () => {
   const { api } = startShare({ 'GET /day-summary': failWithNetworkError });
 
-  expect(await screen.findByText('Couldn’t share your day', {}, { timeout: 3_000 })).toBeVisible();
+  const toast = await screen.findByTestId('toast', {}, { timeout: 3_000 });
+  expect(toast).toHaveTextContent(/Couldn’t share your day/);
   expect(api.getRequests('POST /activity')).toEqual([]);
 });
