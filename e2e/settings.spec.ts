@@ -1,4 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { apiUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { launchRegistered } from './support/push';
 
 test('acceptance 9: after Disconnect the status is not connected and Approve is disabled', async ({
   app,
@@ -43,12 +47,20 @@ test('a typed display name is saved in its normalised form', async ({ app, page,
   await expect(page.getByRole('button', { name: 'Zoë Li' })).toBeVisible();
 });
 
-test('the last of several quick taps decides a switch', async ({ app, page, user }) => {
-  await app.launchAs(user, '/settings');
+test('the last of three quick taps decides a switch', async ({ app, page, user }) => {
+  await launchRegistered({ app, page, user }, '/settings');
   const proposalsSwitch = page.getByRole('switch', { name: 'Proposals' });
+  await expect(proposalsSwitch).toBeChecked();
+  const savedValues: boolean[] = [];
+  await page.route(`${apiUrl}/me`, async (route) => {
+    if (route.request().method() !== 'PATCH') return route.continue();
+    await setTimeout(500);
+    await route.fulfill({ response: await route.fetch() });
+    savedValues.push(route.request().postDataJSON().notificationsOn);
+  });
 
-  await proposalsSwitch.click({ clickCount: 3, delay: 50 });
+  for (let tapCount = 0; tapCount < 3; tapCount += 1) await proposalsSwitch.tap();
 
+  await expect.poll(() => savedValues).toEqual([false, true, false]);
   await expect(proposalsSwitch).not.toBeChecked();
-  await expect.poll(async () => (await user.callApi('GET', '/me')).notificationsOn).toBe(false);
 });

@@ -15,7 +15,7 @@ test('loading and error', async ({ app, captureScreen, page, user }) => {
   await expect(page.getByTestId('skeleton').last()).toBeVisible();
   await captureScreen('settings-loading');
 
-  await page.route(`${apiUrl}/me`, (route) => route.abort());
+  await page.route(`${apiUrl}/**`, (route) => route.abort());
   await page.reload();
   await expect(app.getButton('Retry')).toBeVisible();
   await captureScreen('settings-error');
