@@ -14,6 +14,7 @@ import {
 import { useCheckPositionsTask } from '@/features/season/use-activity-tasks';
 import { positionsText } from '@/i18n/positions';
 import { useBrokerConnections } from '@/query/broker';
+import { useMe } from '@/query/me';
 import { type PositionList, usePositions } from '@/query/positions';
 
 import { PositionRow } from './PositionRow';
@@ -30,6 +31,8 @@ export function PositionsScreen() {
   const showsOtherMode = selectedMode === otherMode;
   const query = usePositions(showsOtherMode ? otherMode : undefined);
   useCheckPositionsTask();
+  // Caches the plan, which Position Detail needs in order to open while offline.
+  useMe();
 
   return (
     <Screen

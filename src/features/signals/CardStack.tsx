@@ -4,20 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components';
 import { radii, spacing } from '@/theme';
 
-import { DecisionFailureBanner } from './DecisionFailureBanner';
 import { BACK_CARD_SCALE, SwipeableCard } from './SwipeableCard';
 
 type Props = ComponentProps<typeof SwipeableCard> & { hasNextCard: boolean };
 
 export function CardStack({ hasNextCard, ...cardProps }: Props) {
   return (
-    <>
-      <DecisionFailureBanner signalId={cardProps.signal.id} />
-      <View style={styles.stack}>
-        {hasNextCard && <Card style={[StyleSheet.absoluteFill, styles.backCard]} />}
-        <SwipeableCard key={cardProps.signal.id} {...cardProps} />
-      </View>
-    </>
+    <View style={styles.stack}>
+      {hasNextCard && <Card style={[StyleSheet.absoluteFill, styles.backCard]} />}
+      <SwipeableCard key={cardProps.signal.id} {...cardProps} />
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@/api/errors';
+import { type ErrorCode, hasErrorCode } from '@/api/errors';
 import { Banner } from '@/components';
 import { useDecisionAttempts } from '@/query/signals';
 
@@ -7,7 +7,7 @@ import { describeFailure } from './decision-messages';
 type Props = { signalId: string };
 
 // OfflineBanner and BrokeragePrompt show these conditions, for exactly as long as they last.
-const CONNECTION_ERROR_CODES = [
+const CONNECTION_ERROR_CODES: ErrorCode[] = [
   'brokerage_unreachable',
   'brokerage_not_connected',
   'reconnect_required',

@@ -7,6 +7,7 @@ import { useSignalFeed } from '@/query/signals';
 import { BrokeragePrompt } from './BrokeragePrompt';
 import { CardStack } from './CardStack';
 import { DecisionButtons } from './DecisionButtons';
+import { DecisionFailureBanner } from './DecisionFailureBanner';
 import { ExpiredSignals } from './ExpiredSignals';
 import { LiveApprovalSheet } from './LiveApprovalSheet';
 import { NoProposals } from './NoProposals';
@@ -42,12 +43,15 @@ export function SignalsScreen() {
       footer={
         feedQuery.data &&
         (topSignal !== undefined || needsBrokerage) && (
-          <DecisionButtons
-            key={topSignal?.id}
-            signal={topSignal}
-            locked={sentDecision !== null}
-            onDecide={requestDecision}
-          />
+          <>
+            {topSignal && <DecisionFailureBanner signalId={topSignal.id} />}
+            <DecisionButtons
+              key={topSignal?.id}
+              signal={topSignal}
+              locked={sentDecision !== null}
+              onDecide={requestDecision}
+            />
+          </>
         )
       }
     >
