@@ -29,12 +29,12 @@ def split_holdings(book: AccountBook, split: Split) -> None:
 
 def split_stops(book: AccountBook, split: Split, outcome: SplitStopOutcome) -> None:
     for stop in book.account.find_orders(symbol=split.symbol, type="stop", is_open=True):
-        if outcome == "adjusted":
-            _rescale_stop(stop, split)
-        elif outcome == "replaced":
-            _rescale_stop(_reissue_order(book, stop), split)
-        elif outcome != "unchanged":
+        entry = book.account.orders.get(stop.parent_id)
+        if outcome in ("canceled", "rejected"):
             book.end_order(stop, outcome)
+        # A leg keeps the quantity of its open entry, which is not rescaled either.
+        elif outcome != "unchanged" and not (entry and entry.is_open):
+            _rescale_stop(_reissue_order(book, stop) if outcome == "replaced" else stop, split)
 
 
 def rename_in_market(market: Market, change: SymbolChange) -> None:
