@@ -676,7 +676,7 @@ def upgrade() -> None:
         "signals",
         ["expires_at"],
         unique=False,
-        postgresql_where=sa.text("state = 'pending'"),
+        postgresql_where=sa.text("state = 'pending' AND decided_at IS NULL"),
     )
     op.create_index(
         op.f("ix_signals_user_id_trading_date"),
@@ -880,6 +880,7 @@ def upgrade() -> None:
                 "shares_reserved",
                 "shares_missing",
                 "split_suspected",
+                "split_shares_remain",
                 name="positionalert",
                 native_enum=False,
                 length=40,
@@ -983,7 +984,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_signals_expires_at"),
         table_name="signals",
-        postgresql_where=sa.text("state = 'pending'"),
+        postgresql_where=sa.text("state = 'pending' AND decided_at IS NULL"),
     )
     op.drop_table("signals")
     op.drop_index(op.f("ix_xp_entries_user_id_day"), table_name="xp_entries")
