@@ -27,7 +27,7 @@ def print_addresses(config: StackConfig) -> None:
         f"  App            http://localhost:8081 in a browser, or the QR code below on a phone\n"
         f"  API            {config.api_url}\n"
         f"  Fake services  {config.control_url}/docs\n"
-        f"  Dev panel      the DEV tab at the edge of the app: test logins, clock, market, mail\n"
+        f"  Dev panel      the handle on the app's right edge: test logins, clock, market, mail\n"
     )
 
 

@@ -9,8 +9,8 @@ from dev.market.replay_source import ReplaySource
 from dev.market.synthetic_source import SyntheticSource
 from sayso.core.runtime import Runtime
 from sayso.core.task_queue import TaskCall
-from sayso.engine.selection import MAX_PROPOSALS_PER_DAY
 from sayso.market_data.types import TradingDay
+from sayso.scanning.price_updates import update_quotes
 from sayso.scanning.scan import run_scan
 from sayso.signals.universe import get_scan_symbols
 from sayso.tasks import TASKS
@@ -21,6 +21,7 @@ ONE_MINUTE = timedelta(minutes=1)
 START_AFTER_OPEN = timedelta(minutes=30)
 # Leaves a proposal its five minutes before the last quarter hour, in which none is made.
 LAST_BREAKOUT_BEFORE_CLOSE = timedelta(minutes=25)
+LAST_QUOTE_BEFORE_CLOSE = timedelta(seconds=5)
 PRELOADED_HISTORY = timedelta(days=75)
 MAX_SEARCH_SCAN_COUNT = 800
 TIME_DRIVEN_TASK_PREFIXES = ("live.", "trading.", "signals.", "billing.")
@@ -61,6 +62,12 @@ class MarketDriver:
     def start_session(self, session: TradingDay) -> None:
         self.clock.set_time(session.opens_at + START_AFTER_OPEN)
 
+    def close_session(self, session: TradingDay) -> None:
+        # The quote job stops at the close, so it must run before it to record the last prices.
+        self.clock.set_time(max(self.clock.get_time(), session.closes_at - LAST_QUOTE_BEFORE_CLOSE))
+        update_quotes(self.runtime)
+        self.clock.set_time(session.closes_at)
+
     def start_next_session(self) -> None:
         with self._lock:
             self.start_session(self.source.get_next_session(self.clock.get_time()))
@@ -80,7 +87,7 @@ class MarketDriver:
                 case ClockStep.SIX_MINUTES:
                     self.clock.set_time(now + 6 * ONE_MINUTE)
                 case ClockStep.CLOSE:
-                    self.clock.set_time(self.source.get_unfinished_session(now).closes_at)
+                    self.close_session(self.source.get_unfinished_session(now))
                 case ClockStep.NEXT_OPEN:
                     self.clock.set_time(self.source.get_next_session(now).opens_at)
                 case ClockStep.NEXT_CANDIDATE:
@@ -100,7 +107,7 @@ class MarketDriver:
 
     def scan_scripted_breakout(self, source: SyntheticSource) -> str | None:
         self.skip_to_proposal_hours()
-        if len(source.list_scripted_symbols(self.clock.get_time())) >= MAX_PROPOSALS_PER_DAY:
+        if not source.list_remaining_symbols(self.clock.get_time()):
             self.start_next_session()
         scan_time = self.get_next_minute()
         with self.runtime.session_factory() as database_session:
