@@ -4,6 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import datetime
 
+import structlog
 from sqlalchemy import ColumnElement, delete, func, insert, literal, select, true
 from sqlalchemy.orm import Session
 
@@ -19,6 +20,8 @@ from sayso.signals.proposals import Proposal, add_proposal_pushes, create_signal
 from sayso.trading.limits.checks import find_candidate_block, find_proposal_block
 from sayso.trading.limits.trader_state import TraderState, load_trader_states
 from sayso.users.models import User
+
+logger = structlog.get_logger()
 
 FAN_OUT_TASK_NAME = "scanning.run_fan_out"
 MAX_FAN_OUT_WORKER_COUNT = 32
@@ -48,28 +51,40 @@ def start_fan_out(runtime: Runtime) -> None:
 
 
 def run_fan_out(runtime: Runtime) -> None:
-    """Process stored batches until none is left. Any number of workers can do so at once."""
-    while fan_out_next_batch(runtime):
-        pass
+    """Attempt each stored batch once. Any number of workers can do so at once."""
+    batch_id = fan_out_next_batch(runtime)
+    while batch_id is not None:
+        batch_id = fan_out_next_batch(runtime, after_batch_id=batch_id)
 
 
-def fan_out_next_batch(runtime: Runtime) -> bool:
-    """Return False if no batch was left. A failure rolls back, which restores the batch."""
-    with runtime.session_factory.begin() as session:
-        batch = claim_batch(session)
-        if batch is not None:
+def fan_out_next_batch(runtime: Runtime, after_batch_id: int = 0) -> int | None:
+    """Return the id of the attempted batch, or None if no batch was left."""
+    with runtime.session_factory() as session:
+        batch = claim_batch(session, after_batch_id)
+        if batch is None:
+            return None
+        batch_id = batch.id
+        try:
             propose_candidates(
                 runtime,
                 session,
                 user_condition=(User.id >= batch.start_user_id) & (User.id < batch.end_user_id),
                 candidate_condition=Candidate.triggered_at == batch.triggered_at,
             )
-    return batch is not None
+            session.commit()
+        except Exception:
+            # The rollback restores the batch for the sweep. Later batches must not wait for it.
+            logger.exception("fan_out_batch_failed", batch_id=batch_id)
+    return batch_id
 
 
-def claim_batch(session: Session) -> FanOutBatch | None:
+def claim_batch(session: Session, after_batch_id: int = 0) -> FanOutBatch | None:
     next_batch_id = (
-        select(FanOutBatch.id).order_by(FanOutBatch.id).limit(1).with_for_update(skip_locked=True)
+        select(FanOutBatch.id)
+        .where(FanOutBatch.id > after_batch_id)
+        .order_by(FanOutBatch.id)
+        .limit(1)
+        .with_for_update(skip_locked=True)
     )
     return session.scalar(
         delete(FanOutBatch)
@@ -103,6 +118,8 @@ def propose_candidates(
         )
         .order_by(Candidate.confidence.desc(), Candidate.symbol)
     ).all()
+    if not candidates:
+        return
     traders = load_trader_states(session, user_ids, now)
     for candidate in candidates:
         recipients = select_recipients(traders, candidate, runtime.settings)

@@ -3,7 +3,7 @@
 from datetime import datetime
 
 import structlog
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -73,10 +73,4 @@ def select_candidates(runtime: Runtime, market: MarketStatus, minute: datetime) 
 def finish_scan(session: Session, minute: datetime, symbol_count: int, now: datetime) -> None:
     session.execute(
         update(Scan).where(Scan.minute == minute).values(symbol_count=symbol_count, finished_at=now)
-    )
-
-
-def find_last_scan(session: Session) -> Scan | None:
-    return session.scalar(
-        select(Scan).where(Scan.finished_at.is_not(None)).order_by(Scan.minute.desc()).limit(1)
     )

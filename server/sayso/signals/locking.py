@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
+from sayso.signals.models import Signal, SignalState
 from sayso.users.models import User
 
 
@@ -16,3 +17,11 @@ def lock_users(session: Session, condition: ColumnElement[bool]) -> Sequence[uui
     """
     statement = select(User.id).where(condition).order_by(User.id).with_for_update(key_share=True)
     return session.scalars(statement).all()
+
+
+def lock_pending_signals(session: Session, user_id: uuid.UUID) -> None:
+    """Wait for whatever is creating, deciding or expiring the signals of `user_id`."""
+    lock_users(session, User.id == user_id)
+    session.execute(
+        select(Signal.id).filter_by(user_id=user_id, state=SignalState.PENDING).with_for_update()
+    )

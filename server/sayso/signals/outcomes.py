@@ -17,7 +17,7 @@ from sayso.market_data.calendar import list_trading_sessions
 from sayso.market_data.corporate_actions import get_corporate_actions
 from sayso.market_data.types import Bar, Split, Timeframe, TradingDay
 from sayso.signals.models import Candidate, CandidateOutcome
-from sayso.signals.records import invalidate_engine_record
+from sayso.signals.records import refresh_engine_record
 
 # An outcome is final, so it waits for bar corrections and for a feed that is 15 minutes behind.
 SETTLEMENT_DELAY = timedelta(minutes=20)
@@ -51,7 +51,7 @@ def follow_outcomes(runtime: Runtime) -> None:
     for trades in trades_by_hour.values():
         advance_trades(runtime, trades, settled_at)
     finalize_stopped_trades(runtime, settled_at)
-    invalidate_engine_record(runtime)
+    refresh_engine_record(runtime)
 
 
 def finalize_stopped_trades(runtime: Runtime, settled_at: datetime) -> None:
@@ -142,8 +142,8 @@ def apply_bars(
             update(CandidateOutcome)
             .where(
                 CandidateOutcome.candidate_id == trade.candidate.id,
-                # A concurrent run may have advanced the trade since it was read.
-                CandidateOutcome.next_bar_at == trade.next_bar_at,
+                # Of two concurrent runs, the one that has applied more bars is kept.
+                CandidateOutcome.next_bar_at <= (next_bar_at or fifth_close_at),
             )
             .values(
                 next_bar_at=next_bar_at,

@@ -97,7 +97,8 @@ def read_through_cache(
     if cached_json := runtime.redis.get(key):
         return adapter.validate_json(cached_json)
     value = compute_value()
-    runtime.redis.set(key, adapter.dump_json(value), ex=CACHE_LIFETIME)
+    # With nx, a slow reader cannot overwrite what refresh_engine_record stored meanwhile.
+    runtime.redis.set(key, adapter.dump_json(value), ex=CACHE_LIFETIME, nx=True)
     return value
 
 
@@ -106,8 +107,10 @@ def load_engine_record(runtime: Runtime, session: Session) -> EngineRecord:
     return read_through_cache(runtime, ENGINE_RECORD_KEY, ENGINE_RECORD_ADAPTER, compute_record)
 
 
-def invalidate_engine_record(runtime: Runtime) -> None:
-    runtime.redis.delete(ENGINE_RECORD_KEY)
+def refresh_engine_record(runtime: Runtime) -> None:
+    with runtime.session_factory() as session:
+        record_json = ENGINE_RECORD_ADAPTER.dump_json(compute_engine_record(session))
+    runtime.redis.set(ENGINE_RECORD_KEY, record_json, ex=CACHE_LIFETIME)
 
 
 def compute_engine_record(session: Session) -> EngineRecord:

@@ -39,17 +39,6 @@ def transition_signals(
     return signals
 
 
-def transition_signal(
-    session: Session,
-    signal: Signal,
-    new_state: SignalState,
-    now: datetime,
-    reason: str | None = None,
-) -> bool:
-    """Return False if the signal's stored state does not lead to `new_state`."""
-    return bool(transition_signals(session, Signal.id == signal.id, new_state, now, reason=reason))
-
-
 def build_update_message(signal: Signal) -> SocketMessage:
     payload = SignalUpdatePayload(
         signal_id=signal.id, symbol=signal.symbol, state=signal.state, reason=signal.reason

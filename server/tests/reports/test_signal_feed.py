@@ -5,6 +5,7 @@ import pytest
 from sayso.billing.plans import Plan
 from sayso.market_data.prices import cache_prices
 from sayso.signals.models import SignalState
+from sayso.signals.records import refresh_engine_record
 from sayso.trading.enums import OrderStatus
 from tests.factories.billing import grant_plan
 from tests.factories.scanning import create_scan
@@ -176,6 +177,7 @@ def test_feed_offers_only_expired_signals_without_a_successor(client, session, u
 
 
 def test_query_count_does_not_grow_with_the_feed(client, runtime, session, user, connection):
+    refresh_engine_record(runtime)
     query_counts = []
 
     for new_symbols in ["A", "BCDEF"]:

@@ -7,7 +7,7 @@ from sayso.engine import Setup
 from sayso.reports.track_record.calibration import build_calibration
 from sayso.signals.candidates import build_open_outcome
 from sayso.signals.models import SignalState
-from sayso.signals.records import OutcomeTotals, invalidate_engine_record
+from sayso.signals.records import OutcomeTotals, refresh_engine_record
 from tests.factories.broker import create_connection
 from tests.factories.signals import create_candidate, create_outcome, create_signal
 from tests.factories.trading import create_closed_position, create_position
@@ -162,7 +162,7 @@ def test_new_outcome_replaces_the_cached_decisions(client, runtime, session, use
     client.get("/track-record")
 
     create_outcome(session, candidate, net_r=1)
-    invalidate_engine_record(runtime)
+    refresh_engine_record(runtime)
 
     assert get_section(client, "decisions", "decision")["skipped"]["record"]["sampleSize"] == 1
 

@@ -13,7 +13,10 @@ from sayso.scanning.fan_out import (
 )
 from sayso.scanning.models import FanOutBatch
 from sayso.signals.withdrawal import withdraw_pending_signals
+from sayso.trading.limits.user_limits import Schedule
+from sayso.users.models import User
 from tests.factories.broker import create_connection
+from tests.factories.limits import set_limits
 from tests.factories.users import create_user
 from tests.support.clock import START_TIME
 from tests.support.proposals import list_signals, plan_candidate
@@ -66,6 +69,16 @@ def test_batch_of_a_failed_worker_is_processed_again(runtime, session, user_ids)
     run_fan_out(runtime)
 
     assert list_recipient_ids(session) == user_ids
+
+
+def test_failing_batch_does_not_block_later_batches(runtime, session, user_ids):
+    first_user = session.get(User, user_ids[0])
+    set_limits(session, first_user, schedule=Schedule(0, 1439, "Removed/Time_Zone"))
+    plan_candidate(runtime, session)
+
+    run_fan_out(runtime)
+
+    assert list_recipient_ids(session) == user_ids[2:]
 
 
 def test_batches_of_a_stale_candidate_are_discarded(runtime, session, clock, user_ids):

@@ -7,7 +7,8 @@ import pytest
 from sayso.market_data.calendar import get_market_status
 from sayso.market_data.types import Bar
 from sayso.scanning.engine_input import read_cached_bars
-from sayso.scanning.scan import find_last_scan, run_scan
+from sayso.scanning.queries import find_last_scan
+from sayso.scanning.scan import run_scan
 from sayso.signals.models import CandidateOutcome
 from tests.support.clock import START_TIME
 from tests.support.proposals import list_signals

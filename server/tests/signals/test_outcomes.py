@@ -1,6 +1,7 @@
 """The candidate is NVDA at $100 with a stop at $96, proposed on Tuesday 12 January at 10:30."""
 
 from datetime import date, datetime
+from functools import partial
 
 import pytest
 
@@ -8,7 +9,7 @@ from sayso.core.clock import NEW_YORK
 from sayso.market_data.provider import MarketDataError
 from sayso.market_data.types import Bar
 from sayso.signals.candidates import build_open_outcome
-from sayso.signals.outcomes import follow_outcomes
+from sayso.signals.outcomes import apply_bars, follow_outcomes, list_open_trades
 from sayso.signals.records import load_engine_record
 from tests.factories.signals import create_candidate
 
@@ -118,3 +119,14 @@ def test_stopped_trade_joins_the_record_after_its_fifth_close(runtime, session, 
         sample_sizes.append(totals.sample_size)
 
     assert sample_sizes == [0, 1]
+
+
+def test_result_is_kept_when_an_earlier_run_finishes_during_it(
+    runtime, fake_broker, bars, follow_until
+):
+    earlier_time = build_time(12, 12, 0)
+    earlier_trades = list_open_trades(runtime, earlier_time)
+    earlier_run = partial(apply_bars, runtime, earlier_trades[0], list(bars), earlier_time)
+    fake_broker.call_before("get_bars", earlier_run)
+
+    assert follow_until(19, 12, 0).reason == "fifth_close"

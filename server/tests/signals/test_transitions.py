@@ -1,10 +1,15 @@
 from itertools import product
 
-from sayso.signals.models import SignalState
-from sayso.signals.transitions import transition_signal
+from sayso.signals.models import Signal, SignalState
+from sayso.signals.transitions import transition_signals
 from tests.factories.signals import create_signal
 from tests.support.clock import START_TIME
 from tests.support.outbox import list_socket_events
+
+
+def transition_signal(session, signal, new_state, **column_values):
+    is_signal = Signal.id == signal.id
+    return transition_signals(session, is_signal, new_state, START_TIME, **column_values)
 
 
 def test_only_the_listed_transitions_succeed(session, user):
@@ -13,7 +18,7 @@ def test_only_the_listed_transitions_succeed(session, user):
 
     for source, target in product(SignalState, set(SignalState) - {SignalState.PENDING}):
         signal.state = source
-        if transition_signal(session, signal, target, START_TIME):
+        if transition_signal(session, signal, target):
             successful_transitions.add((source, target))
 
     assert successful_transitions == {
@@ -29,7 +34,7 @@ def test_only_the_listed_transitions_succeed(session, user):
 def test_transition_announces_the_new_state_and_reason(session, user):
     signal = create_signal(session, user, state=SignalState.APPROVED)
 
-    transition_signal(session, signal, SignalState.REJECTED, START_TIME, "NVDA is halted.")
+    transition_signal(session, signal, SignalState.REJECTED, reason="NVDA is halted.")
 
     [event] = list_socket_events(session)
     assert event.event_name == "signal:update"
@@ -39,6 +44,6 @@ def test_transition_announces_the_new_state_and_reason(session, user):
 def test_transition_uses_the_stored_state_and_not_the_loaded_one(runtime, session, user):
     signal = create_signal(session, user)
     with runtime.session_factory.begin() as other_session:
-        transition_signal(other_session, signal, SignalState.SKIPPED, START_TIME)
+        transition_signal(other_session, signal, SignalState.SKIPPED)
 
-    assert not transition_signal(session, signal, SignalState.APPROVED, START_TIME)
+    assert not transition_signal(session, signal, SignalState.APPROVED)

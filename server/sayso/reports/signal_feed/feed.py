@@ -10,7 +10,7 @@ from sayso.reports.signal_feed.schemas import ExpiredSignalSummary, SignalFeed, 
 from sayso.scanning.check_again import can_check_again
 from sayso.scanning.market_rules import check_data_freshness, check_market_hours
 from sayso.scanning.models import Scan
-from sayso.scanning.scan import find_last_scan
+from sayso.scanning.queries import find_last_scan
 from sayso.signals.models import Candidate, SignalState
 from sayso.signals.queries import find_latest_candidate
 from sayso.signals.schemas import MarketHours

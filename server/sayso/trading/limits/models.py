@@ -1,10 +1,9 @@
-import uuid
 from decimal import Decimal
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sayso.core.database import Base
+from sayso.core.database import Base, UserForeignKey
 
 
 class TradingLimits(Base):
@@ -18,9 +17,7 @@ class TradingLimits(Base):
         ),
     )
 
-    user_id: Mapped[uuid.UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
+    user_id: Mapped[UserForeignKey] = mapped_column(primary_key=True)
     is_paused: Mapped[bool]
     max_open_positions: Mapped[int]
     daily_loss_fraction: Mapped[Decimal]
