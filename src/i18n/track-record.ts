@@ -7,7 +7,7 @@ export const trackRecordText = {
   views: { user: 'Your results', engine: 'The engine' },
   hypothetical: 'HYPOTHETICAL',
   hypotheticalMeaning:
-    'Hypothetical results follow each proposal to its stop or its fifth close, after costs, whether or not anyone bought it. Each counts after its fifth day.',
+    'Hypothetical results treat every proposal as bought, then sold at its stop or after five trading days, less costs. Each counts once its five days are over.',
   disclaimer: 'Past results don’t predict future ones. Not financial advice.',
 
   empty: {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { ListGroup, ListRow, SectionHeader } from '@/components';
 import { limitsText } from '@/i18n/limits';
+import { getPhoneTimeZone } from '@/lib/format-time';
 import type { Schedule } from '@/query/limits';
 import { spacing } from '@/theme';
 
@@ -12,7 +13,6 @@ import {
   formatMinuteOfDay,
   formatTimeZone,
   getMinuteOfDay,
-  getPhoneTimeZone,
   localizeWindow,
 } from './schedule-range';
 import { ScheduleSheet } from './ScheduleSheet';

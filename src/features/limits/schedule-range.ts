@@ -13,10 +13,6 @@ export const SCHEDULE_STEP_MINUTES = 15;
 const MINUTES_PER_DAY = 1440;
 const MILLISECONDS_PER_MINUTE = 60_000;
 
-export function getPhoneTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
 export function localizeWindow(
   { startsAt, endsAt }: Schemas['ProposalWindow'],
   timeZone: string,
@@ -71,7 +67,7 @@ function countMinutesBetween(fromMinute: number, toMinute: number): number {
 
 /** 585 → "9:45 AM". */
 export function formatMinuteOfDay(minuteOfDay: number): string {
-  return formatTime(new Date(2000, 0, 1, 0, minuteOfDay));
+  return formatTime(minuteOfDay * MILLISECONDS_PER_MINUTE, { timeZone: 'UTC' });
 }
 
 /** "America/New_York" → "New York". */

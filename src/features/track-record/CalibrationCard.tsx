@@ -1,10 +1,9 @@
 import type { Schemas } from '@/api/types';
-import { Card, ProgressBar, Text } from '@/components';
+import { Card, ProgressBar, SplitRow, Text } from '@/components';
 import { trackRecordText as text } from '@/i18n/track-record';
 
 import { selectCalibrationPoints } from './calibration-scale';
 import { CalibrationChart } from './CalibrationChart';
-import { SplitLine } from './SplitLine';
 
 type Props = { bins: Schemas['CalibrationBin'][]; minSampleSize: number };
 
@@ -22,12 +21,12 @@ export function CalibrationCard({ bins, minSampleSize }: Props) {
         <CalibrationChart points={points} />
       ) : (
         <>
-          <SplitLine>
+          <SplitRow>
             <Text weight="medium">{text.record.tooShort}</Text>
             <Text variant="label" color="textSecondary">
               {progressText}
             </Text>
-          </SplitLine>
+          </SplitRow>
           <ProgressBar
             progress={sampleSize / minSampleSize}
             label={progressText}

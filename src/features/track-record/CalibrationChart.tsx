@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { Divider, Text } from '@/components';
+import { Divider, SplitRow, Text } from '@/components';
 import { trackRecordText } from '@/i18n/track-record';
 import { formatNumber, formatPercent } from '@/lib/format-number';
 import { spacing, useTheme } from '@/theme';
@@ -14,7 +14,6 @@ import {
   getAxisPosition,
   listAxisTicks,
 } from './calibration-scale';
-import { SplitLine } from './SplitLine';
 
 const text = trackRecordText.calibration;
 
@@ -32,15 +31,15 @@ export function CalibrationChart({ points }: { points: CalibrationPoint[] }) {
         <CalibrationRow key={point.minConfidence} point={point} axis={axis} />
       ))}
       <View aria-hidden style={styles.chart}>
-        <SplitLine>
+        <SplitRow>
           {listAxisTicks(axis).map((tick) => (
             <Text key={tick} variant="badge" weight="regular" color="textSecondary">
               {formatPercent(tick)}
             </Text>
           ))}
-        </SplitLine>
+        </SplitRow>
         <Divider />
-        <SplitLine>
+        <SplitRow>
           <LegendItem label={text.statedLegend} width={spacing.sm}>
             <StatedMark x="50%" />
           </LegendItem>
@@ -50,7 +49,7 @@ export function CalibrationChart({ points }: { points: CalibrationPoint[] }) {
           <LegendItem label={text.intervalLegend} width={spacing.xl}>
             <IntervalMark startX="25%" endX="75%" />
           </LegendItem>
-        </SplitLine>
+        </SplitRow>
       </View>
     </View>
   );
@@ -66,14 +65,14 @@ function CalibrationRow({ point, axis }: { point: CalibrationPoint; axis: Axis }
   const getX = (rate: number) => getAxisPosition(rate, axis);
   return (
     <View accessible>
-      <SplitLine>
+      <SplitRow>
         <Text variant="label" weight="semibold">
           {text.stated(formatConfidenceRange(point))}
         </Text>
         <Text variant="label" weight="medium" color="accent">
           {text.observed(formatPercent(point.winRate), point.sampleSize)}
         </Text>
-      </SplitLine>
+      </SplitRow>
       <Svg width="100%" height={TRACK_HEIGHT}>
         <Line x1="0%" x2="100%" y1={CENTER_Y} y2={CENTER_Y} stroke={colors.border} />
         {listAxisTicks(axis).map((tick) => (

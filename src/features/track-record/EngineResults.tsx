@@ -1,11 +1,11 @@
-import { ListGroup } from '@/components';
+import { ListGroup, SectionHeader } from '@/components';
 import { trackRecordText as text } from '@/i18n/track-record';
 import type { TrackRecord } from '@/query/track-record';
 
 import { BacktestCard } from './BacktestCard';
 import { CalibrationCard } from './CalibrationCard';
 import { RecordRow } from './RecordRow';
-import { HypotheticalNotice, SourceHeader } from './source-labels';
+import { HypotheticalNotice } from './HypotheticalNotice';
 
 type Props = {
   trackRecord: TrackRecord;
@@ -17,7 +17,7 @@ export function EngineResults({ trackRecord, selectedSetup }: Props) {
   const { setups, calibration, minSampleSize, backtest } = trackRecord;
   return (
     <>
-      <SourceHeader title={text.setups.title} source={text.hypothetical} />
+      <SectionHeader title={text.setups.title} badge={text.hypothetical} />
       <ListGroup>
         {setups.map(({ setup, setupName, record }) => (
           <RecordRow
@@ -34,9 +34,9 @@ export function EngineResults({ trackRecord, selectedSetup }: Props) {
           />
         ))}
       </ListGroup>
-      <SourceHeader title={text.calibration.title} source={text.hypothetical} />
+      <SectionHeader title={text.calibration.title} badge={text.hypothetical} />
       <CalibrationCard bins={calibration} minSampleSize={minSampleSize} />
-      <SourceHeader title={text.backtest.title} source={text.backtest.badge} />
+      <SectionHeader title={text.backtest.title} badge={text.backtest.badge} />
       <BacktestCard backtest={backtest} />
       <HypotheticalNotice />
     </>

@@ -1,38 +1,20 @@
-import { View } from 'react-native';
-
 import type { Schemas } from '@/api/types';
-import {
-  Card,
-  Divider,
-  getAmountColor,
-  ModeBadge,
-  SignedAmount,
-  Stat,
-  StatRow,
-  Text,
-} from '@/components';
+import { Card, Divider, getAmountColor, KeyFigure, Stat, StatRow } from '@/components';
 import { trackRecordText } from '@/i18n/track-record';
 import { formatPercent, formatSignedMoney } from '@/lib/format-number';
-
-import { SplitLine } from './SplitLine';
 
 const text = trackRecordText.realized;
 
 export function RealizedCard({ record }: { record: Schemas['RealizedRecord'] }) {
   return (
     <Card testID={`realized-${record.mode}`}>
-      <View accessible>
-        <SplitLine>
-          <Text variant="label" color="textSecondary">
-            {text.title}
-          </Text>
-          <ModeBadge mode={record.mode} />
-        </SplitLine>
-        <SignedAmount amount={record.realizedPl} variant="display" />
-        <Text color="textSecondary">
-          {record.tradeCount === 0 ? text.noTrades : text.tradeCount(record.tradeCount)}
-        </Text>
-      </View>
+      <KeyFigure
+        label={text.title}
+        mode={record.mode}
+        amount={record.realizedPl}
+        signed
+        caption={record.tradeCount === 0 ? text.noTrades : text.tradeCount(record.tradeCount)}
+      />
       {record.winRate !== null && (
         <>
           <Divider />

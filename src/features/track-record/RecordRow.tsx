@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Badge, ProgressBar, Text } from '@/components';
+import { Badge, ProgressBar, SplitRow, Text } from '@/components';
 import { trackRecordText } from '@/i18n/track-record';
 import { formatPercent } from '@/lib/format-number';
 import { spacing } from '@/theme';
 
 import { MeanResult } from './MeanResult';
-import { SplitLine } from './SplitLine';
 
 type HypotheticalRecord = Schemas['HypotheticalRecord'];
 
@@ -31,16 +30,16 @@ export function RecordRow({ title, badge, record, summary = describeWins(record)
   return (
     <View accessible style={styles.row} testID={testID}>
       {badge !== undefined && <Badge label={badge} tone="accent" style={styles.badge} />}
-      <SplitLine>
+      <SplitRow>
         <Text weight="medium">{title}</Text>
         {winRate !== null && (
           <Text weight="semibold" tabular>
             {formatPercent(winRate)}
           </Text>
         )}
-      </SplitLine>
+      </SplitRow>
       {winRate !== null && <ProgressBar progress={winRate} label={title} style={styles.bar} />}
-      <SplitLine>
+      <SplitRow>
         <Text variant="label" color="textSecondary">
           {summary}
         </Text>
@@ -51,7 +50,7 @@ export function RecordRow({ title, badge, record, summary = describeWins(record)
         ) : (
           <MeanResult netR={meanNetR} />
         )}
-      </SplitLine>
+      </SplitRow>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import {
   QueryState,
   Screen,
   SegmentedControl,
-  Skeleton,
+  SkeletonCard,
   SkeletonList,
 } from '@/components';
 import { trackRecordText } from '@/i18n/track-record';
@@ -22,7 +22,7 @@ const VIEW_OPTIONS = [
 
 const skeleton = (
   <>
-    <Skeleton height={200} radius="card" />
+    <SkeletonCard />
     <SkeletonList rowCount={3} />
   </>
 );

@@ -1,10 +1,10 @@
-import { EmptyState, ListGroup } from '@/components';
+import { EmptyState, ListGroup, SectionHeader } from '@/components';
 import { trackRecordText as text } from '@/i18n/track-record';
 import type { TrackRecord } from '@/query/track-record';
 
 import { RealizedCard } from './RealizedCard';
 import { RecordRow } from './RecordRow';
-import { HypotheticalNotice, SourceHeader } from './source-labels';
+import { HypotheticalNotice } from './HypotheticalNotice';
 
 type Props = { trackRecord: TrackRecord; onShowEngine: () => void };
 
@@ -34,7 +34,7 @@ export function UserResults({ trackRecord, onShowEngine }: Props) {
       {visibleRecords.map((record) => (
         <RealizedCard key={record.mode} record={record} />
       ))}
-      <SourceHeader title={text.decisions.title} source={text.hypothetical} />
+      <SectionHeader title={text.decisions.title} badge={text.hypothetical} />
       <ListGroup>
         {decisions.map(({ decision, record }) => (
           <RecordRow

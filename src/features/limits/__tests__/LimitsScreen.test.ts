@@ -5,6 +5,7 @@ import { useConnectivityStore } from '@/stores/connectivity-store';
 import { createLimitsResponse } from '@test/factories/limits';
 import { respondNever, respondWithError } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/screen-actions';
 
 import { LimitsScreen } from '../LimitsScreen';
 
@@ -18,10 +19,6 @@ async function renderLimits(initialLimits: LimitChanges = {}) {
   });
   await screen.findByText('Pause proposals');
   return { api, listUpdates: () => api.getRequests('PATCH /limits').map(({ body }) => body) };
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function getPauseSwitch() {
@@ -53,7 +50,7 @@ test('sends only the limit that changed', async () => {
 test('changes the daily loss in steps of half a percent', async () => {
   const { listUpdates } = await renderLimits();
 
-  pressButton('Decrease Daily loss');
+  await pressButton('Decrease Daily loss');
 
   expect(await screen.findByText('1.5%')).toBeVisible();
   expect(listUpdates()).toEqual([{ dailyLossFraction: 0.015 }]);
@@ -63,9 +60,9 @@ test('counts every tap while an earlier one is still being saved', async () => {
   const { api } = await renderLimits();
   api.setRoutes({ 'PATCH /limits': respondNever });
 
-  pressButton('Decrease Open positions');
+  await pressButton('Decrease Open positions');
   await screen.findByText('7');
-  pressButton('Decrease Open positions');
+  await pressButton('Decrease Open positions');
 
   expect(await screen.findByText('6')).toBeVisible();
 });
@@ -83,10 +80,10 @@ test('restores the stored value and says so when a save fails', async () => {
 test('saves a schedule in the time zone of the phone', async () => {
   const { listUpdates } = await renderLimits();
 
-  pressButton(/All market hours/);
+  await pressButton(/All market hours/);
   fireEvent.press(screen.getByRole('radio', { name: 'Middle' }));
-  pressButton('Increase start time');
-  pressButton('Save');
+  await pressButton('Increase start time');
+  await pressButton('Save');
 
   expect(await screen.findByText('12:00 PM to 1:45 PM')).toBeVisible();
   expect(listUpdates()).toEqual([
@@ -99,9 +96,9 @@ test('removes the schedule when all day is chosen', async () => {
     schedule: { startMinute: 720, endMinute: 825, timeZone: 'America/New_York' },
   });
 
-  pressButton(/Your hours/);
+  await pressButton(/Your hours/);
   fireEvent.press(screen.getByRole('radio', { name: 'All day' }));
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(listUpdates()).toEqual([{ schedule: null }]));
 });
@@ -112,8 +109,8 @@ test('converts a schedule from another time zone when it is edited', async () =>
   });
   expect(screen.getByText('Berlin time')).toBeVisible();
 
-  pressButton(/6:00 PM to 8:00 PM/);
-  pressButton('Save');
+  await pressButton(/6:00 PM to 8:00 PM/);
+  await pressButton('Save');
 
   expect(await screen.findByText('12:00 PM to 2:00 PM')).toBeVisible();
 });
@@ -121,9 +118,9 @@ test('converts a schedule from another time zone when it is edited', async () =>
 test('mutes a symbol found by its company name', async () => {
   const { listUpdates } = await renderLimits({ mutedSymbols: ['AMD'] });
 
-  pressButton(/Mute a symbol/);
+  await pressButton(/Mute a symbol/);
   fireEvent.changeText(screen.getByLabelText('Symbol or company'), 'tesla');
-  pressButton(/TSLA/);
+  await pressButton(/TSLA/);
 
   await waitFor(() => expect(listUpdates()).toEqual([{ mutedSymbols: ['AMD', 'TSLA'] }]));
 });
@@ -131,7 +128,7 @@ test('mutes a symbol found by its company name', async () => {
 test('explains a search without a match', async () => {
   await renderLimits();
 
-  pressButton(/Mute a symbol/);
+  await pressButton(/Mute a symbol/);
   fireEvent.changeText(screen.getByLabelText('Symbol or company'), 'GME');
 
   expect(await screen.findByText(/Sayso doesn’t scan “GME”/)).toBeOnTheScreen();
@@ -140,7 +137,7 @@ test('explains a search without a match', async () => {
 test('unmutes a symbol', async () => {
   const { listUpdates } = await renderLimits({ mutedSymbols: ['AMD', 'TSLA'] });
 
-  pressButton('Unmute AMD');
+  await pressButton('Unmute AMD');
 
   await waitFor(() => expect(listUpdates()).toEqual([{ mutedSymbols: ['TSLA'] }]));
 });
