@@ -18,11 +18,15 @@ def reset_password(runtime: Runtime, session: Session, request: PasswordResetCon
     if user is None:
         raise InvalidCodeError
     consume_code(session, runtime.settings, user.id, CodePurpose.PASSWORD_RESET, request.code, now)
-    user.password_hash = hash_password(request.password)
-    revoke_user_sessions(session, user.id)
     session.commit()
+
     if not user.is_email_verified:
-        # The address may have been mistyped at sign-up: its owner must not inherit the brokerage.
+        # The address may have been mistyped at sign-up. Its owner must not inherit the brokerage,
+        # so the new password takes effect only after the disconnect.
         disconnect_all_brokerages(runtime, user)
         user.email_verified_at = now
+    user.password_hash = hash_password(request.password)
+    # Waits for a sign-in with the old password, so that its auth session is revoked too.
+    session.flush()
+    revoke_user_sessions(session, user.id)
     return user

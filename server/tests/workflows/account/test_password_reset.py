@@ -1,3 +1,4 @@
+import httpx
 import pytest
 
 from tests.factories.users import PASSWORD
@@ -84,17 +85,38 @@ def test_reset_keeps_the_brokerage_of_a_verified_user(anonymous_client, session,
     assert connection.status == "connected"
 
 
-class TestUnverifiedUser:
-    @pytest.fixture(autouse=True)
-    def clear_verification(self, session, user):
-        user.email_verified_at = None
-        session.commit()
+@pytest.fixture
+def unverified_user(session, user):
+    user.email_verified_at = None
+    session.commit()
+    return user
 
-    def test_reset_disconnects_the_brokerage(self, anonymous_client, session, connection, code):
-        confirm_reset(anonymous_client, code)
 
-        session.refresh(connection)
-        assert (connection.status, connection.encrypted_access_token) == ("revoked", None)
+def test_reset_verifies_the_email(anonymous_client, unverified_user, code):
+    assert confirm_reset(anonymous_client, code).json()["user"]["emailVerified"] is True
 
-    def test_reset_verifies_the_email(self, anonymous_client, code):
-        assert confirm_reset(anonymous_client, code).json()["user"]["emailVerified"] is True
+
+def test_reset_disconnects_the_brokerage_of_an_unverified_user(
+    anonymous_client, session, unverified_user, connection, code
+):
+    confirm_reset(anonymous_client, code)
+
+    session.refresh(connection)
+    assert (connection.status, connection.encrypted_access_token) == ("revoked", None)
+
+
+def test_new_password_does_not_sign_in_before_the_brokerage_is_disconnected(
+    anonymous_client, http_transport, unverified_user, connection, code
+):
+    status_codes = set()
+
+    def sign_in_during_disconnect(_request):
+        body = {"email": EMAIL, "password": NEW_PASSWORD}
+        status_codes.add(anonymous_client.post("/auth/signin", json=body).status_code)
+        return httpx.Response(503)
+
+    http_transport.mount_host("alpaca.test", httpx.MockTransport(sign_in_during_disconnect))
+
+    confirm_reset(anonymous_client, code)
+
+    assert status_codes == {403}
