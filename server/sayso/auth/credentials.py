@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -36,15 +37,19 @@ def register_user(session: Session, request: SignUpRequest, now: datetime) -> Us
 
 
 def authenticate_user(session: Session, email: str, password: str) -> User:
-    """Return the user, locked against a password reset until `session` commits."""
+    """Return the user, locked against a password reset or a deletion until `session` commits."""
     user = find_user_by_email(session, email)
     verified_hash = user.password_hash if user else None
     # Returns the connection to the pool while bcrypt runs.
     session.commit()
     if not verify_password(password, verified_hash) or user is None:
         raise InvalidCredentialsError
-    session.refresh(user, with_for_update={"read": True})
-    if user.password_hash != verified_hash:
+    unchanged_user_id = session.scalar(
+        select(User.id)
+        .filter_by(id=user.id, password_hash=verified_hash)
+        .with_for_update(read=True)
+    )
+    if unchanged_user_id is None:
         raise InvalidCredentialsError
     return user
 

@@ -42,8 +42,10 @@ def delete_account(email: str) -> None:
         if user is None:
             raise typer.BadParameter(f"no user has email={email}")
         typer.confirm(f"Delete {user.display_name} <{user.email}> permanently?", abort=True)
-        deletion.delete_account(runtime, session, user)
+        result = deletion.delete_account(runtime, session, user)
         session.commit()
+    for symbol in result.unconfirmed_symbols:
+        typer.echo(f"No stop is confirmed for {symbol}. Tell the user to check it at Alpaca.")
 
 
 def serve_metrics(host: str = "127.0.0.1", port: int = 9464) -> None:

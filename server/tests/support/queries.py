@@ -1,6 +1,6 @@
 from contextlib import contextmanager
 
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 
 @contextmanager
@@ -16,3 +16,12 @@ def record_statements(engine):
         yield statements
     finally:
         event.remove(engine, "before_cursor_execute", append_statement)
+
+
+def count_lock_waiters(engine):
+    statement = text(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    with engine.connect() as connection:
+        return connection.scalar(statement)

@@ -1,5 +1,3 @@
-from http import HTTPStatus
-
 from fastapi import APIRouter
 
 from sayso.auth.credentials import require_password
@@ -10,7 +8,7 @@ from sayso.reports.me import UserRecord, build_user_record
 from sayso.users.dependencies import CurrentAuthSession, CurrentUser
 from sayso.users.profile import update_profile
 from sayso.users.schemas import ProfileUpdate
-from sayso.workflows.account.deletion import delete_account
+from sayso.workflows.account.deletion import DeletionResult, delete_account
 
 router = APIRouter(prefix="/me", tags=["me"])
 
@@ -31,14 +29,14 @@ def update_me(
     return build_user_record(runtime, session, auth_session.user)
 
 
-@router.post("/deletion", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/deletion")
 def delete_me(
     request: AccountDeletionRequest,
     user: CurrentUser,
     limiter: CurrentAuthRateLimiter,
     session: DatabaseSession,
     runtime: CurrentRuntime,
-) -> None:
+) -> DeletionResult:
     limiter.enforce_limits(PASSWORD_CHECK_LIMITS, user.email)
     require_password(user, request.password)
-    delete_account(runtime, session, user)
+    return delete_account(runtime, session, user)

@@ -1,4 +1,5 @@
 import uuid
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
@@ -7,13 +8,17 @@ from sayso.auth.models import CodePurpose
 from sayso.billing.plans import Plan
 from sayso.models import metadata
 from sayso.seasons.activity import award_decision_xp
+from sayso.signals.withdrawal import expire_overdue_signals
 from tests.factories.billing import change_plan
 from tests.factories.broker import create_connection
 from tests.factories.event_log import create_event
 from tests.factories.limits import set_limits
 from tests.factories.notifications import create_pushes, create_socket_events
+from tests.factories.signals import create_signal
 from tests.factories.trading import create_position
 from tests.factories.users import PASSWORD, create_auth_headers, create_user
+from tests.support.polling import wait_until
+from tests.support.queries import count_lock_waiters
 from tests.support.table_dump import dump_tables
 
 USER_TABLE_NAMES = {"users"} | {
@@ -106,7 +111,31 @@ def test_deletion_revokes_the_brokerage_token(client, runtime, fake_broker, brok
 def test_deletion_succeeds_while_the_brokerage_is_unreachable(client, connection, http_transport):
     http_transport.transport_by_host.clear()
 
-    assert delete_account(client).status_code == 204
+    assert delete_account(client).status_code == 200
+
+
+def test_deletion_names_the_position_whose_stop_is_unconfirmed(
+    client, session, user, connection, http_transport, clock
+):
+    create_position(session, user, connection, symbol="AMD")
+    http_transport.transport_by_host.clear()
+    clock.advance_time(seconds=1)
+
+    assert delete_account(client).json() == {"unconfirmedSymbols": ["AMD"]}
+
+
+def test_deletion_does_not_deadlock_with_the_expiry_job(client, runtime, session, user, clock):
+    signal = create_signal(session, user)
+    clock.advance_time(minutes=5)
+    session.refresh(signal, with_for_update=True)
+
+    with ThreadPoolExecutor() as executor:
+        deletion = executor.submit(delete_account, client)
+        wait_until(lambda: count_lock_waiters(runtime.engine))
+        expire_overdue_signals(session, clock.get_time(), max_count=1)
+        session.commit()
+
+    assert deletion.result().status_code == 200
 
 
 def test_wrong_password_deletes_nothing(client):

@@ -1,6 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+
 from fastapi.testclient import TestClient
 
 from tests.factories.users import PASSWORD, create_auth_headers, create_user
+from tests.support.polling import wait_until
+from tests.support.queries import count_lock_waiters
 
 
 def sign_in(client, email="ada@example.com", password=PASSWORD):
@@ -23,6 +27,18 @@ def test_unknown_email_gets_the_response_of_a_wrong_password(anonymous_client, u
     unknown_email_response = sign_in(anonymous_client, email="nobody@example.com")
 
     assert unknown_email_response.json() == sign_in(anonymous_client, password="wrong").json()
+
+
+def test_sign_in_during_a_deletion_is_refused(anonymous_client, runtime, session, user):
+    session.delete(user)
+    session.flush()
+
+    with ThreadPoolExecutor() as executor:
+        request = executor.submit(sign_in, anonymous_client)
+        wait_until(lambda: count_lock_waiters(runtime.engine))
+        session.commit()
+
+    assert request.result().json()["code"] == "invalid_credentials"
 
 
 def test_guesses_at_one_account_are_limited_across_addresses(api, user):
