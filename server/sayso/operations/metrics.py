@@ -5,16 +5,18 @@ from functools import partial
 from prometheus_client import CollectorRegistry, Gauge
 from sqlalchemy import select
 
+from sayso.auth.models import OutboxCodeMail
 from sayso.core.runtime import Runtime
 from sayso.market_data.calendar import get_market_status
 from sayso.notifications.models import OutboxMail, OutboxPush, OutboxRow, OutboxSocketEvent
-from sayso.scanning.scan import find_last_scan
+from sayso.scanning.queries import find_last_minute_with_data
 from sayso.trading.queries import count_unprotected_positions
 
 OUTBOX_MODEL_BY_CHANNEL: dict[str, type[OutboxRow]] = {
     "socket": OutboxSocketEvent,
     "push": OutboxPush,
     "mail": OutboxMail,
+    "code_mail": OutboxCodeMail,
 }
 
 
@@ -23,8 +25,8 @@ def measure_scan_lag_seconds(runtime: Runtime) -> float:
     if not market.is_open:
         return 0
     with runtime.session_factory() as session:
-        scan = find_last_scan(session)
-    last_scan_time = max(scan.minute, market.opens_at) if scan else market.opens_at
+        minute = find_last_minute_with_data(session)
+    last_scan_time = max(minute, market.opens_at) if minute else market.opens_at
     return (market.at - last_scan_time).total_seconds()
 
 
@@ -43,7 +45,7 @@ def create_metrics_registry(runtime: Runtime) -> CollectorRegistry:
     registry = CollectorRegistry()
     create_gauge = partial(Gauge, namespace="sayso", registry=registry)
 
-    scan_lag = create_gauge("scan_lag_seconds", "Age of the last finished scan; 0 while closed.")
+    scan_lag = create_gauge("scan_lag_seconds", "Age of the last scan with data; 0 while closed.")
     scan_lag.set_function(partial(measure_scan_lag_seconds, runtime))
 
     outbox_age = create_gauge("outbox_age_seconds", "Age of the oldest message.", ["channel"])

@@ -5,8 +5,8 @@ import pytest
 from sayso.notifications.outbox import SocketMessage, add_socket_events
 from sayso.notifications.socket_events import AccountUpdatePayload
 from sayso.operations.metrics import create_metrics_registry
-from sayso.scanning.models import Scan
 from sayso.trading.enums import ProtectionState
+from tests.factories.scanning import create_scan
 from tests.factories.trading import create_position
 from tests.support.clock import START_TIME
 
@@ -17,9 +17,14 @@ def read_metric(runtime, fake_broker):
 
 
 def test_scan_lag_is_age_of_last_finished_scan(session, read_metric):
-    minute = START_TIME - timedelta(minutes=3)
-    session.add(Scan(minute=minute, finished_at=minute))
-    session.commit()
+    create_scan(session, START_TIME - timedelta(minutes=3))
+
+    assert read_metric("sayso_scan_lag_seconds") == 180
+
+
+def test_scan_without_market_data_does_not_reset_the_lag(session, read_metric):
+    create_scan(session, START_TIME - timedelta(minutes=3))
+    create_scan(session, START_TIME, symbol_count=0)
 
     assert read_metric("sayso_scan_lag_seconds") == 180
 
@@ -36,6 +41,13 @@ def test_outbox_age_is_age_of_oldest_message(session, user, clock, read_metric):
     clock.advance_time(seconds=42)
 
     assert read_metric("sayso_outbox_age_seconds", {"channel": "socket"}) == 42
+
+
+def test_undelivered_code_mail_has_an_outbox_age(client, clock, read_metric):
+    client.post("/auth/email-verification")
+    clock.advance_time(seconds=42)
+
+    assert read_metric("sayso_outbox_age_seconds", {"channel": "code_mail"}) == 42
 
 
 def test_only_unprotected_positions_are_counted(session, user, connection, read_metric):
