@@ -72,6 +72,8 @@ class OutboxPush(RetriedOutboxRow):
     ref_id: Mapped[uuid.UUID]
     title: Mapped[str]
     body: Mapped[str]
+    # A retry for one of the user's phones skips these others, which would sound again.
+    delivered_push_tokens: Mapped[list[str]] = mapped_column(server_default="{}")
 
 
 class OutboxMail(RetriedOutboxRow):

@@ -3,6 +3,7 @@ from typing import Literal
 from pydantic import EmailStr, SecretStr
 from pydantic_settings import BaseSettings
 
+from sayso.core.settings.pem import PemPrivateKey
 from sayso.core.settings.service_account import GoogleServiceAccount
 
 
@@ -22,7 +23,7 @@ class NotificationSettings(BaseSettings):
     apns_team_id: str | None = None
     apns_key_id: str | None = None
     # The content of the .p8 file.
-    apns_private_key: SecretStr | None = None
+    apns_private_key: PemPrivateKey | None = None
     apns_base_url: str = "https://api.push.apple.com"
 
     fcm_service_account: GoogleServiceAccount | None = None

@@ -1,4 +1,6 @@
-from pydantic import BaseModel, SecretStr
+from pydantic import BaseModel
+
+from sayso.core.settings.pem import PemPrivateKey
 
 
 class GoogleServiceAccount(BaseModel):
@@ -6,5 +8,5 @@ class GoogleServiceAccount(BaseModel):
 
     project_id: str
     client_email: str
-    private_key: SecretStr
+    private_key: PemPrivateKey
     token_uri: str

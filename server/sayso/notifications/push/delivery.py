@@ -8,7 +8,7 @@ from datetime import datetime, timedelta
 from functools import partial
 
 import structlog
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 
 from sayso.core.clock import Clock
 from sayso.core.runtime import Runtime
@@ -49,15 +49,18 @@ def deliver_pushes(runtime: Runtime) -> None:
     with ThreadPoolExecutor(CONCURRENT_REQUEST_COUNT) as executor:
         results = list(executor.map(partial(send_request, runtime.clock, deadline), requests))
 
-    dead_tokens = set()
-    finished_pushes = set(pushes)
+    requests_by_result: defaultdict[PushResult, list[PushRequest]] = defaultdict(list)
     for request, result in zip(requests, results, strict=True):
-        if result is PushResult.DEAD_TOKEN:
-            dead_tokens.add(request.push_token)
-        elif result is PushResult.TRANSIENT_FAILURE:
-            finished_pushes.discard(request.push)
-    remove_push_tokens(runtime, dead_tokens)
-    delete_rows(runtime, OutboxPush, list(finished_pushes))
+        requests_by_result[result].append(request)
+    retried_pushes = {request.push for request in requests_by_result[PushResult.TRANSIENT_FAILURE]}
+
+    delete_rows(runtime, OutboxPush, [push for push in pushes if push not in retried_pushes])
+    for request in requests_by_result[PushResult.DELIVERED]:
+        if request.push in retried_pushes:
+            record_partial_delivery(runtime, request)
+    remove_push_tokens(
+        runtime, {request.push_token for request in requests_by_result[PushResult.DEAD_TOKEN]}
+    )
 
 
 def list_push_requests(runtime: Runtime, pushes: Sequence[OutboxPush]) -> list[PushRequest]:
@@ -85,7 +88,7 @@ def list_push_requests(runtime: Runtime, pushes: Sequence[OutboxPush]) -> list[P
         is_proposal = push.category == PushCategory.PROPOSAL
         for device in devices_by_user_id[push.user_id]:
             is_toggle_on = device.notifications_on if is_proposal else device.trade_alerts_on
-            if is_toggle_on:
+            if is_toggle_on and device.push_token not in push.delivered_push_tokens:
                 gateway = gateways[device.push_platform]
                 requests.append(PushRequest(push, device.push_token, gateway))
     return requests
@@ -100,6 +103,16 @@ def send_request(clock: Clock, deadline: datetime, request: PushRequest) -> Push
         # An exception that left the batch would send its delivered pushes again.
         logger.exception("push_failed", push_id=request.push.id)
         return PushResult.TRANSIENT_FAILURE
+
+
+def record_partial_delivery(runtime: Runtime, request: PushRequest) -> None:
+    push_tokens = func.array_append(OutboxPush.delivered_push_tokens, request.push_token)
+    with runtime.session_factory.begin() as session:
+        session.execute(
+            update(OutboxPush)
+            .where(OutboxPush.id == request.push.id)
+            .values(delivered_push_tokens=push_tokens)
+        )
 
 
 def remove_push_tokens(runtime: Runtime, push_tokens: set[str]) -> None:

@@ -101,6 +101,22 @@ def test_unreachable_gateway_does_not_block_the_other(runtime, session, user, fa
     assert [push.push_token for push in fake_push.pushes] == ["pixel"]
 
 
+def test_retry_skips_the_phone_that_has_the_push(
+    runtime, session, user, fake_push, settings, clock
+):
+    apns_base_url = settings.apns_base_url
+    settings.apns_base_url = "http://unmounted.test"
+    create_device(session, user, "pixel", PushPlatform.ANDROID)
+    create_pushes(session, user)
+    deliver_pushes(runtime)
+    settings.apns_base_url = apns_base_url
+    clock.advance_time(seconds=30)
+
+    deliver_pushes(runtime)
+
+    assert [push.push_token for push in fake_push.pushes] == ["pixel", "iphone"]
+
+
 def test_batch_stops_calling_a_hung_gateway(runtime, session, user, http_transport, clock):
     requests = []
 
