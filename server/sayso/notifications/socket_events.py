@@ -47,7 +47,7 @@ class ExitPayload(OutboxPayload):
 
 
 class AccountUpdatePayload(OutboxPayload):
-    """The user's profile, plan, mode or connection status changed."""
+    """The user's plan, mode or connection status changed."""
 
     event_name = "account:update"
 

@@ -30,6 +30,7 @@ class Emission(BaseModel):
 class SocketBatch(BaseModel):
     emissions: list[Emission] = []
     revoked_auth_session_ids: list[str] = []
+    should_verify_sessions: bool = False
 
 
 def get_channel_name(runtime: Runtime) -> str:
@@ -78,3 +79,8 @@ def broadcast_prices(runtime: Runtime, prices: Mapping[str, Decimal]) -> None:
 
 def close_sockets(runtime: Runtime, auth_session_ids: list[str]) -> None:
     publish_batch(runtime, SocketBatch(revoked_auth_session_ids=auth_session_ids))
+
+
+def verify_socket_sessions(runtime: Runtime) -> None:
+    """Close the sockets that `close_sockets` missed: its task was lost, or ran mid-handshake."""
+    publish_batch(runtime, SocketBatch(should_verify_sessions=True))

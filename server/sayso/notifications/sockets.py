@@ -1,6 +1,7 @@
 """The Socket.IO server of one API process. A socket joins its user's and its session's room."""
 
 import asyncio
+import uuid
 from typing import Any
 
 import socketio
@@ -18,7 +19,7 @@ from starlette.concurrency import run_in_threadpool
 from sayso.core.errors import ServiceUnavailableError, UnauthorizedError
 from sayso.core.runtime import REDIS_TIMEOUT_SECONDS, Runtime
 from sayso.notifications.socket_publishing import SocketBatch, get_channel_name
-from sayso.users.auth_sessions import authenticate_token
+from sayso.users.auth_sessions import authenticate_token, find_revoked_session_ids
 from sayso.users.models import AuthSession
 
 logger = structlog.get_logger()
@@ -38,6 +39,8 @@ class SocketServer:
             max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
         )
         self._server.on("connect", self._accept_socket)
+        self._server.on("disconnect", self._remove_socket)
+        self._auth_session_id_by_socket_id: dict[str, uuid.UUID] = {}
         self._subscription_lock = asyncio.Lock()
         self._relay_task: asyncio.Task[None] | None = None
         self.asgi_app = socketio.ASGIApp(self._server, socketio_path=None)
@@ -53,6 +56,10 @@ class SocketServer:
             raise SocketRefusedError(ServiceUnavailableError.code) from None
         await self._server.enter_room(socket_id, str(auth_session.user_id))
         await self._server.enter_room(socket_id, str(auth_session.id))
+        self._auth_session_id_by_socket_id[socket_id] = auth_session.id
+
+    async def _remove_socket(self, socket_id: str, _reason: str) -> None:
+        self._auth_session_id_by_socket_id.pop(socket_id, None)
 
     def _authenticate_handshake(self, auth: Any) -> AuthSession:
         token = auth.get("token") if isinstance(auth, dict) else None
@@ -80,10 +87,26 @@ class SocketServer:
     async def _apply_batch(self, batch: SocketBatch) -> None:
         for auth_session_id in batch.revoked_auth_session_ids:
             await self._disconnect_room(auth_session_id)
+        if batch.should_verify_sessions:
+            await self._close_revoked_sockets()
         for emission in batch.emissions:
             # `emit` encodes its packet even for an empty room, and most users are not connected.
             if self._list_socket_ids(emission.user_id):
                 await self._server.emit(emission.event_name, emission.payload, to=emission.user_id)
+
+    async def _close_revoked_sockets(self) -> None:
+        auth_session_ids = set(self._auth_session_id_by_socket_id.values())
+        try:
+            revoked_ids = await run_in_threadpool(self._find_revoked_ids, auth_session_ids)
+        except SQLAlchemyError:
+            logger.exception("socket_verification_failed")
+            return
+        for auth_session_id in revoked_ids:
+            await self._disconnect_room(str(auth_session_id))
+
+    def _find_revoked_ids(self, auth_session_ids: set[uuid.UUID]) -> set[uuid.UUID]:
+        with self._runtime.session_factory() as session:
+            return find_revoked_session_ids(session, auth_session_ids)
 
     async def _disconnect_room(self, room: str | None) -> None:
         for socket_id in self._list_socket_ids(room):

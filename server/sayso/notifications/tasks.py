@@ -14,6 +14,7 @@ from sayso.notifications.socket_publishing import (
     CLOSE_SOCKETS_TASK_NAME,
     close_sockets,
     deliver_socket_events,
+    verify_socket_sessions,
 )
 
 SWEEP_INTERVAL = timedelta(seconds=10)
@@ -23,4 +24,5 @@ TASKS = [
     TaskDefinition(PUSH_DELIVERY_TASK_NAME, deliver_pushes, SWEEP_INTERVAL),
     TaskDefinition(MAIL_DELIVERY_TASK_NAME, deliver_mails, SWEEP_INTERVAL),
     TaskDefinition(CLOSE_SOCKETS_TASK_NAME, close_sockets),
+    TaskDefinition("live.verify_socket_sessions", verify_socket_sessions, timedelta(minutes=1)),
 ]

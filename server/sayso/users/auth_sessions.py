@@ -1,8 +1,10 @@
+import uuid
 from datetime import datetime
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session, joinedload
 
+from sayso.core.database import match_any_id
 from sayso.core.errors import UnauthorizedError
 from sayso.core.settings import Settings
 from sayso.users.models import AuthSession, PushPlatform, User
@@ -27,6 +29,11 @@ def authenticate_token(session: Session, settings: Settings, token: str) -> Auth
     if auth_session is None:
         raise UnauthorizedError
     return auth_session
+
+
+def find_revoked_session_ids(session: Session, auth_session_ids: set[uuid.UUID]) -> set[uuid.UUID]:
+    statement = select(AuthSession.id).where(match_any_id(AuthSession.id, auth_session_ids))
+    return auth_session_ids.difference(session.scalars(statement))
 
 
 def register_push_token(

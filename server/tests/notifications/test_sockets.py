@@ -7,7 +7,11 @@ from decimal import Decimal
 import pytest
 
 from sayso.notifications.socket_events import AccountUpdatePayload, SignalNewPayload
-from sayso.notifications.socket_publishing import broadcast_prices, deliver_socket_events
+from sayso.notifications.socket_publishing import (
+    broadcast_prices,
+    deliver_socket_events,
+    verify_socket_sessions,
+)
 from tests.factories.notifications import SIGNAL_ID, create_socket_events
 from tests.factories.users import PASSWORD, create_session_token, create_user
 
@@ -107,6 +111,18 @@ def test_sign_out_closes_only_its_own_socket(
 
     sign_out(client, token)
     task_queue.run_tasks(runtime)
+    broadcast_prices(runtime, {})
+
+    assert [socket.receive_text()[:2] for socket in sockets] == [DISCONNECT, EVENT]
+
+
+def test_sweep_closes_only_the_revoked_socket_after_a_lost_task(
+    connect_socket, token, client, runtime, user
+):
+    sockets = [connect_socket(token), connect_socket(create_session_token(runtime, user))]
+    sign_out(client, token)
+
+    verify_socket_sessions(runtime)
     broadcast_prices(runtime, {})
 
     assert [socket.receive_text()[:2] for socket in sockets] == [DISCONNECT, EVENT]
