@@ -120,6 +120,17 @@ def test_purchase_that_names_nobody_stays_with_its_first_claimant(
     assert get_current_plan(client) == "trader"
 
 
+def test_resubscription_in_the_play_store_stays_with_the_previous_subscriber(
+    client, other_client, fake_stores, user
+):
+    subscription = fake_stores.purchase_product("play_store", "buyer", "sayso.trader.monthly", None)
+    subscription.expired_account_token = str(user.id)
+
+    submit_purchase(other_client, fake_stores, subscription)
+
+    assert (get_current_plan(client), get_current_plan(other_client)) == ("trader", "none")
+
+
 def test_purchase_of_a_deleted_account_can_be_restored(
     other_client, session, fake_stores, subscription, user
 ):

@@ -62,6 +62,9 @@ def build_purchase(stores, subscription):
     if subscription.account_token:
         identifiers = {"obfuscatedExternalAccountId": subscription.account_token}
         purchase["externalAccountIdentifiers"] = identifiers
+    if subscription.expired_account_token and not subscription.is_acknowledged:
+        identifiers = {"obfuscatedExternalAccountId": subscription.expired_account_token}
+        purchase["outOfAppPurchaseContext"] = {"expiredExternalAccountIdentifiers": identifiers}
     return purchase
 
 

@@ -31,6 +31,8 @@ class FakeSubscription(BaseModel):
     expires_at: datetime
     environment: str = "Production"
     linked_key: str | None = None
+    # Set for a resubscription in the Play Store: the `account_token` of the expired subscription.
+    expired_account_token: str | None = None
     is_acknowledged: bool = False
     is_payment_pending: bool = False
     is_payment_declined: bool = False

@@ -57,14 +57,28 @@ class AccountIdentifiers(ResponseSchema):
     obfuscated_external_account_id: uuid.UUID | None = None
 
 
+class OutOfAppPurchaseContext(ResponseSchema):
+    expired_external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+
+
 class SubscriptionPurchase(ResponseSchema):
     subscription_state: str
     acknowledgement_state: str | None = None
     line_items: list[LineItem] = Field(min_length=1)
     linked_purchase_token: str | None = None
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+    out_of_app_purchase_context: OutOfAppPurchaseContext = OutOfAppPurchaseContext()
     # An empty object for a test purchase.
     test_purchase: dict[str, object] | None = None
+
+    @property
+    def account_token(self) -> uuid.UUID | None:
+        """A resubscription in the Play Store names its user only through the expired purchase."""
+        expired_identifiers = self.out_of_app_purchase_context.expired_external_account_identifiers
+        return (
+            self.external_account_identifiers.obfuscated_external_account_id
+            or expired_identifiers.obfuscated_external_account_id
+        )
 
 
 class PlayStoreClient:
@@ -118,7 +132,7 @@ def parse_purchase(key: str, purchase: SubscriptionPurchase, now: datetime) -> S
         renewal_product_id=item.renewal_product_id,
         status=STATUS_BY_PLAY_STATE.get(purchase.subscription_state, SubscriptionStatus.EXPIRED),
         expires_at=item.expiry_time or now,
-        account_token=purchase.external_account_identifiers.obfuscated_external_account_id,
+        account_token=purchase.account_token,
         replaced_key=purchase.linked_purchase_token if is_paid else None,
         needs_acknowledgement=is_paid and is_unacknowledged,
     )
