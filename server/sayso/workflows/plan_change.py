@@ -4,12 +4,12 @@ import uuid
 
 from sayso.billing.plan_changes import PLAN_CHANGE_TASK_NAME, PlanChange, claim_plan_change
 from sayso.billing.plans import PLAN_CAPABILITIES, PLAN_NAMES
+from sayso.broker.connections import announce_account_update
 from sayso.core.runtime import Runtime
 from sayso.core.task_definition import TaskDefinition
 from sayso.core.trading_mode import TradingMode
 from sayso.notifications.models import PushCategory, PushType
-from sayso.notifications.outbox import PushMessage, SocketMessage, add_pushes, add_socket_events
-from sayso.notifications.socket_events import AccountUpdatePayload
+from sayso.notifications.outbox import PushMessage, add_pushes
 from sayso.signals.withdrawal import withdraw_pending_signals
 
 WITHDRAWAL_REASON = "Your plan no longer includes live trading."
@@ -26,7 +26,7 @@ def handle_plan_change(runtime: Runtime, user_id: str) -> None:
             withdraw_pending_signals(session, user_uuid, WITHDRAWAL_REASON, now, TradingMode.LIVE)
         if change.is_downgrade:
             add_pushes(session, [build_downgrade_push(user_uuid, change)], now)
-        add_socket_events(session, [SocketMessage(user_uuid, AccountUpdatePayload())], now)
+        announce_account_update(session, user_uuid, now)
 
 
 def build_downgrade_push(user_id: uuid.UUID, change: PlanChange) -> PushMessage:

@@ -6,7 +6,7 @@ from decimal import Decimal
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from sayso.engine import Setup, get_company_name
+from sayso.engine import get_company_name
 from sayso.event_log.models import LogEvent
 from sayso.event_log.queries import get_user_event
 from sayso.reports.history.schemas import EventDetail, EventSignal, LogEventResponse
@@ -41,7 +41,7 @@ def load_event_signal(session: Session, signal_id: uuid.UUID) -> EventSignal:
         id=signal.id,
         symbol=signal.symbol,
         company_name=get_company_name(signal.symbol),
-        setup_name=Setup(candidate.setup).display_name,
+        setup_name=candidate.setup.display_name,
         entry_price=signal.entry_price,
         stop_price=signal.stop_price,
         confidence=candidate.confidence,

@@ -11,9 +11,8 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select, tuple_
 from sqlalchemy.orm import Session, sessionmaker
 
-from sayso.billing.entitlements import get_plan
+from sayso.billing.entitlements import get_capabilities
 from sayso.billing.errors import PlanRequiredError
-from sayso.billing.plans import PLAN_CAPABILITIES
 from sayso.core.schemas import serialize_money
 from sayso.core.trading_mode import TradingMode
 from sayso.event_log.models import LogEvent
@@ -25,7 +24,7 @@ FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 
 
 def require_export_plan(session: Session, user_id: uuid.UUID, now: datetime) -> None:
-    if not PLAN_CAPABILITIES[get_plan(session, user_id, now)].history_export:
+    if not get_capabilities(session, user_id, now).history_export:
         raise PlanRequiredError("Exporting your history is part of Trader Pro.")
 
 

@@ -9,7 +9,7 @@ from sayso.users.dependencies import CurrentUser
 from sayso.workflows.problem_reports.schemas import ProblemReportForm, ProblemReportReceipt
 from sayso.workflows.problem_reports.submission import submit_problem_report
 
-router = APIRouter(tags=["events"])
+router = APIRouter(tags=["history"])
 
 
 def enforce_report_limit(user: CurrentUser, runtime: CurrentRuntime) -> None:
