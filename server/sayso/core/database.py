@@ -17,7 +17,6 @@ from sqlalchemy import (
     Numeric,
     SQLColumnExpression,
     Text,
-    Uuid,
     any_,
     create_engine,
     literal,
@@ -25,6 +24,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.types import UserDefinedType
 
 from sayso.core.settings import DatabaseSettings
 
@@ -72,12 +72,28 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_use_lifo=True,
         # Parameters hold password hashes and tokens, and exceptions reach the log.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC -c jit=off"},
+        connect_args={
+            "options": "-c timezone=UTC -c jit=off",
+            # A prepared statement keeps the plan that it got while an outbox was empty, and then
+            # reads the whole table for each batch of a fan-out.
+            "prepare_threshold": None,
+        },
     )
+
+
+class UuidArrayText(UserDefinedType[str]):
+    """An array in PostgreSQL's text form. psycopg takes several times longer to format a list."""
+
+    cache_ok = True
+    render_bind_cast = True
+
+    def get_col_spec(self, **_: object) -> str:
+        return "UUID[]"
 
 
 def match_any_id(
     column: SQLColumnExpression[uuid.UUID | None], ids: Collection[uuid.UUID]
 ) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, with one array parameter in place of a parameter per id."""
-    return column == any_(literal(list(ids), ARRAY(Uuid())))
+    array_text = "{" + ",".join(id_.hex for id_ in ids) + "}"
+    return column == any_(literal(array_text, UuidArrayText()))

@@ -1,5 +1,6 @@
 """The connections that one process shares. An entry point builds them once and hands them in."""
 
+import gc
 from dataclasses import dataclass
 from http.cookiejar import CookieJar, DefaultCookiePolicy
 
@@ -32,6 +33,9 @@ class Runtime:
 
 
 def create_runtime(settings: Settings, clock: Clock) -> Runtime:
+    # The imported modules live as long as the process. Unless they are frozen, every full garbage
+    # collection scans them, which pauses all requests and tasks for about 150 ms.
+    gc.freeze()
     redis_url = settings.redis_url.get_secret_value()
     engine = create_database_engine(settings)
     task_queue = CeleryTaskQueue(redis_url)
