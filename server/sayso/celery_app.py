@@ -22,6 +22,8 @@ def create_celery_app(runtime: Runtime, tasks: Iterable[TaskDefinition]) -> Cele
         # Tasks wait on the network, and threads share the runtime's connection pools.
         worker_pool="threads",
         worker_concurrency=WORKER_THREAD_COUNT,
+        # A prefetched task can be neither overtaken by an urgent one nor taken by an idle worker.
+        worker_prefetch_multiplier=1,
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
         worker_enable_remote_control=False,

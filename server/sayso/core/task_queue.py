@@ -22,6 +22,9 @@ QUEUE_BY_TASK_PATTERN = {
 }
 QUEUE_NAMES = tuple(QUEUE_BY_TASK_PATTERN.values())
 
+# On Redis, 0 is the highest priority and the default.
+LOWEST_PRIORITY = 9
+
 PENDING_TASKS_KEY = "pending_tasks"
 
 
@@ -30,6 +33,8 @@ class TaskCall:
     name: str
     arguments: dict[str, JsonValue] = field(default_factory=dict)
     delay_seconds: float = 0
+    # Lets every other task of its queue start first.
+    is_low_priority: bool = False
 
 
 class TaskQueue(Protocol):
@@ -43,7 +48,10 @@ class CeleryTaskQueue:
     def enqueue_task(self, call: TaskCall) -> None:
         try:
             self._celery.send_task(
-                call.name, kwargs=call.arguments, countdown=call.delay_seconds or None
+                call.name,
+                kwargs=call.arguments,
+                countdown=call.delay_seconds or None,
+                priority=LOWEST_PRIORITY if call.is_low_priority else None,
             )
         except OperationalError:
             # The work is recorded in PostgreSQL, and a periodic sweep starts it again.

@@ -20,7 +20,10 @@ RECONCILE_TASK_NAME = "trading.reconcile_leased_connection"
 def dispatch_due_connections(runtime: Runtime) -> None:
     with runtime.session_factory.begin() as session:
         for connection_id in lease_due_connections(session, runtime.clock.get_time()):
-            call = TaskCall(RECONCILE_TASK_NAME, {"connection_id": str(connection_id)})
+            # Every account is due at the open, and a fill or a close must not wait for them all.
+            call = TaskCall(
+                RECONCILE_TASK_NAME, {"connection_id": str(connection_id)}, is_low_priority=True
+            )
             enqueue_after_commit(session, call)
 
 

@@ -1,6 +1,11 @@
 from sqlalchemy import select
 
-from sayso.core.task_queue import TaskCall, create_celery_client, enqueue_after_commit
+from sayso.core.task_queue import (
+    CeleryTaskQueue,
+    TaskCall,
+    create_celery_client,
+    enqueue_after_commit,
+)
 
 CALL = TaskCall("trading.reconcile_connection", {"connection_id": "1"})
 
@@ -41,3 +46,14 @@ def test_reconciliation_is_routed_to_its_own_queue(redis_url):
     route = create_celery_client(redis_url).amqp.router.route({}, CALL.name)
 
     assert route["queue"].name == "reconciliation"
+
+
+def test_task_overtakes_earlier_task_of_low_priority(redis, redis_url):
+    task_queue = CeleryTaskQueue(redis_url)
+    task_queue.enqueue_task(TaskCall("trading.routine", is_low_priority=True))
+    task_queue.enqueue_task(TaskCall("trading.urgent"))
+
+    with create_celery_client(redis_url).connection() as connection:
+        message = connection.default_channel.basic_get("reconciliation", no_ack=True)
+
+    assert message.headers["task"] == "trading.urgent"
