@@ -85,7 +85,3 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_storage_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("storage_unavailable", exc_info=error)
         return build_error_response(ServiceUnavailableError())
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        return build_error_response(ApiError())

@@ -1,5 +1,6 @@
 """Errors that reach the API client. `code` is stable, and `message` is text for the user."""
 
+import math
 from http import HTTPStatus
 
 
@@ -60,10 +61,9 @@ class PayloadTooLargeError(ApiError):
 class RateLimitedError(ApiError):
     status_code = HTTPStatus.TOO_MANY_REQUESTS
     code = "rate_limited"
-    message = "Too many attempts. Wait a moment and try again."
 
     def __init__(self, retry_after_seconds: int) -> None:
-        super().__init__()
+        super().__init__(f"Too many attempts. Try again in {format_delay(retry_after_seconds)}.")
         self.headers = {"Retry-After": str(retry_after_seconds)}
 
 
@@ -76,3 +76,11 @@ class ServiceUnavailableError(ApiError):
 class BrokerageBusyError(ServiceUnavailableError):
     code = "brokerage_busy"
     message = "Your brokerage is answering slowly. Nothing was sent; try again."
+
+
+def format_delay(seconds: int) -> str:
+    """Round up to whole minutes or hours."""
+    minute_count = math.ceil(seconds / 60)
+    if minute_count > 60:
+        return f"{math.ceil(minute_count / 60)} hours"
+    return f"{minute_count} minutes" if minute_count > 1 else "a minute"

@@ -10,6 +10,8 @@ from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from sayso.core.clock import Clock
+from sayso.core.error_responses import build_error_response
+from sayso.core.errors import ApiError
 
 logger = structlog.get_logger()
 
@@ -30,9 +32,12 @@ class RequestContextMiddleware:
             return
         request_id = uuid.uuid4().hex
         start_time = time.perf_counter()
+        has_response_started = False
 
         async def send_with_context(message: Message) -> None:
+            nonlocal has_response_started
             if message["type"] == "http.response.start":
+                has_response_started = True
                 headers = MutableHeaders(scope=message)
                 headers["X-Request-ID"] = request_id
                 headers["X-Server-Time"] = self.clock.get_time().isoformat(timespec="milliseconds")
@@ -52,6 +57,9 @@ class RequestContextMiddleware:
                 await self.app(scope, receive, send_with_context)
             except Exception:
                 logger.exception("request_failed", method=scope["method"], path=scope["path"])
+                # Starlette runs a handler for `Exception` outside all middleware, without the id.
+                if not has_response_started:
+                    await build_error_response(ApiError())(scope, receive, send_with_context)
                 raise
 
 

@@ -3,6 +3,7 @@ import logging
 
 import pytest
 import structlog
+from fastapi.testclient import TestClient
 
 from sayso.core.logging import configure_logging
 from sayso.core.middleware import MAX_BODY_BYTES
@@ -21,6 +22,21 @@ def read_log(capsys):
     yield run_and_read_log
     logging.basicConfig(level=previous_level, handlers=previous_handlers, force=True)
     structlog.reset_defaults()
+
+
+@pytest.fixture
+def unexpected_error_response(api):
+    api.add_api_route("/defect", lambda: 1 / 0)
+    return TestClient(api, raise_server_exceptions=False).get("/defect")
+
+
+def test_unexpected_error_has_error_shape(unexpected_error_response):
+    assert unexpected_error_response.status_code == 500
+    assert list(unexpected_error_response.json()) == ["code", "message", "fields"]
+
+
+def test_unexpected_error_has_request_id(unexpected_error_response):
+    assert "X-Request-ID" in unexpected_error_response.headers
 
 
 def test_response_carries_time_of_injected_clock(anonymous_client):
