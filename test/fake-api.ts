@@ -20,6 +20,10 @@ export function failWithNetworkError() {
   throw new TypeError('Network request failed');
 }
 
+export function respondAfter(delayMs: number, body: object) {
+  return () => new Promise((resolve) => setTimeout(resolve, delayMs, body));
+}
+
 export function respondNever() {
   return new Promise(() => {});
 }

@@ -11,6 +11,7 @@ jest.mock(
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
+  clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(),
 }));
 jest.mock('expo-network', () => ({

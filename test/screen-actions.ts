@@ -1,9 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from './device-events';
-import { pressButton } from './press-button';
 
 const RESPONSE_TIME_MS = 10;
+
+/** Presses the topmost match, because a dialog can repeat a label of the screen beneath it. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+}
 
 export async function pressButtonAndWait(name: string | RegExp) {
   await pressButton(name);

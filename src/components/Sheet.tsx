@@ -1,5 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -15,6 +22,7 @@ import { commonText } from '@/i18n/common';
 import { durations, springs, timings } from '@/motion';
 import { radii, spacing, useTheme } from '@/theme';
 
+import { DialogPanel, type DialogProps } from './DialogPanel';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -28,6 +36,8 @@ type Props = {
   children: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** Set while the sheet holds unsaved input: a dismissal must then be confirmed. */
+  discardPrompt?: Pick<DialogProps, 'title' | 'message' | 'confirmLabel' | 'cancelLabel'>;
   testID?: string;
 };
 
@@ -39,11 +49,20 @@ export function Sheet({ visible, ...sheetProps }: Props) {
   return visible ? <OpenSheet {...sheetProps} /> : null;
 }
 
-function OpenSheet({ onDismiss, title, badge, children, footer, testID }: Omit<Props, 'visible'>) {
+function OpenSheet({
+  onDismiss,
+  title,
+  badge,
+  children,
+  footer,
+  discardPrompt,
+  testID,
+}: Omit<Props, 'visible'>) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const translateY = useSharedValue(windowHeight);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   useEffect(() => {
     translateY.set(withTiming(0, timings.standard));
@@ -51,7 +70,7 @@ function OpenSheet({ onDismiss, title, badge, children, footer, testID }: Omit<P
 
   function finishDismissal() {
     onDismiss();
-    // Visible only if the owner keeps the sheet open, for example to ask about unsaved text.
+    // Visible only if the owner keeps the sheet open, for example during a request.
     translateY.set(withDelay(durations.standard, withTiming(0, timings.standard)));
   }
 
@@ -63,13 +82,22 @@ function OpenSheet({ onDismiss, title, badge, children, footer, testID }: Omit<P
     );
   }
 
+  function requestDismissal() {
+    if (!discardPrompt) return startDismissal();
+    Keyboard.dismiss();
+    translateY.set(withSpring(0, springs.reset));
+    setIsConfirmingDiscard(true);
+  }
+
+  const cancelDiscard = () => setIsConfirmingDiscard(false);
+
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
     .onUpdate((event) => translateY.set(Math.max(0, event.translationY)))
     .onEnd((event, isSuccessful) => {
       const isPastThreshold =
         event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;
-      if (isSuccessful && isPastThreshold) scheduleOnRN(startDismissal);
+      if (isSuccessful && isPastThreshold) scheduleOnRN(requestDismissal);
       else translateY.set(withSpring(0, springs.reset));
     });
 
@@ -79,19 +107,21 @@ function OpenSheet({ onDismiss, title, badge, children, footer, testID }: Omit<P
   }));
 
   return (
-    <Overlay animationType="none" onRequestClose={startDismissal}>
+    <Overlay onRequestClose={isConfirmingDiscard ? cancelDiscard : requestDismissal}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       />
       <Pressable
         role="button"
         aria-label={commonText.close}
-        onPress={startDismissal}
+        aria-hidden={isConfirmingDiscard}
+        onPress={requestDismissal}
         style={[styles.dismissArea, { minHeight: insets.top + spacing.xl }]}
       />
       <Animated.View
         testID={testID}
-        onAccessibilityEscape={startDismissal}
+        aria-hidden={isConfirmingDiscard}
+        onAccessibilityEscape={requestDismissal}
         style={[
           styles.panel,
           { backgroundColor: colors.panel, paddingBottom: insets.bottom + spacing.lg },
@@ -118,6 +148,14 @@ function OpenSheet({ onDismiss, title, badge, children, footer, testID }: Omit<P
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
+      {discardPrompt && isConfirmingDiscard && (
+        <DialogPanel
+          {...discardPrompt}
+          destructive
+          onConfirm={onDismiss}
+          onCancel={cancelDiscard}
+        />
+      )}
     </Overlay>
   );
 }

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Banner, Button, ConfirmDialog, Sheet, showToast, TextField } from '@/components';
+import { Banner, Button, Sheet, showToast, TextField } from '@/components';
 import { displayNameSchema } from '@/features/auth/field-schemas';
 import { commonText } from '@/i18n/common';
 import { settingsText } from '@/i18n/settings';
@@ -14,7 +13,6 @@ const schema = z.object({ displayName: displayNameSchema });
 type Props = { displayName: string; onClose: () => void };
 
 export function DisplayNameSheet({ displayName, onClose }: Props) {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, submitForm, isSubmitting, errorMessage } = useMutationForm({
     schema,
     defaultValues: { displayName },
@@ -30,7 +28,8 @@ export function DisplayNameSheet({ displayName, onClose }: Props) {
     <Sheet
       visible
       title={settingsText.editName}
-      onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onDismiss={onClose}
+      discardPrompt={isDirty ? settingsText.discardName : undefined}
       footer={<Button label={commonText.save} loading={isSubmitting} onPress={submitForm} />}
     >
       <TextField
@@ -45,13 +44,6 @@ export function DisplayNameSheet({ displayName, onClose }: Props) {
         onSubmitEditing={submitForm}
       />
       {errorMessage !== undefined && <Banner tone="loss" message={errorMessage} />}
-      <ConfirmDialog
-        {...settingsText.discardName}
-        destructive
-        visible={isConfirmingDiscard}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
     </Sheet>
   );
 }

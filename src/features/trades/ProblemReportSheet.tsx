@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Image, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Banner, Button, ConfirmDialog, Sheet, showToast, Text, TextField } from '@/components';
+import { Banner, Button, Sheet, showToast, Text, TextField } from '@/components';
 import { tradesText } from '@/i18n/trades';
 import { useReportProblem } from '@/query/events';
 import { useMutationForm } from '@/query/use-mutation-form';
@@ -16,7 +15,6 @@ type Props = { eventId: number; captureUri: string | null; onClose: () => void }
 
 export function ProblemReportSheet({ eventId, captureUri, onClose }: Props) {
   const { colors } = useTheme();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, submitForm, isSubmitting, errorMessage } = useMutationForm({
     schema,
     defaultValues: { message: '' },
@@ -32,7 +30,8 @@ export function ProblemReportSheet({ eventId, captureUri, onClose }: Props) {
     <Sheet
       visible
       title={text.title}
-      onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onDismiss={onClose}
+      discardPrompt={isDirty ? text.discard : undefined}
       footer={<Button label={text.send} loading={isSubmitting} onPress={submitForm} />}
     >
       <TextField control={control} name="message" label={text.messageLabel} multiline autoFocus />
@@ -49,13 +48,6 @@ export function ProblemReportSheet({ eventId, captureUri, onClose }: Props) {
         </Text>
       </View>
       {errorMessage !== undefined && <Banner tone="loss" message={errorMessage} />}
-      <ConfirmDialog
-        {...text.discard}
-        destructive
-        visible={isConfirmingDiscard}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
     </Sheet>
   );
 }

@@ -3,8 +3,8 @@ import { createUser } from '@test/factories/account';
 import { createPlanOverview, createTraderOverview } from '@test/factories/plans';
 import { respondNever, respondWithError, type Routes } from '@test/fake-api';
 import { createFakeBilling, TRADER_PURCHASE } from '@test/fake-billing';
-import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/screen-actions';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Billing } from '@/services/billing';
@@ -47,7 +47,7 @@ describe('content', () => {
 
   test.each([
     ['trader', 'You’re on Trader. It renews on February 11, 2027.'],
-    ['signals', 'You’re on Trader. Signals starts on February 11, 2027.'],
+    ['signals', 'You’re on Trader. It changes to Signals on February 11, 2027.'],
     [null, 'You’re on Trader. It ends on February 11, 2027.'],
   ] as const)('describes a renewal as %s', async (renewalPlan, expectedText) => {
     renderPlans({ 'GET /plans': createTraderOverview({ renewalPlan }) });

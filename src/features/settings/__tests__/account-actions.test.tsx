@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useSessionStore } from '@/stores/session-store';
 import { createUser } from '@test/factories/account';
 import { failWithNetworkError, respondWithError } from '@test/fake-api';
-import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/screen-actions';
 
 import { SettingsScreen } from '../SettingsScreen';
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createConnection, createConnectionList, createUser } from '@test/factories/account';
 import { respondWithError } from '@test/fake-api';
-import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/screen-actions';
 
 import { queryKeys } from '@/query/keys';
 

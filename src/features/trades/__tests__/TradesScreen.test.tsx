@@ -2,6 +2,7 @@ import { createUser } from '@test/factories/account';
 import { createEvent, createEventPage } from '@test/factories/events';
 import { respondWithError } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/screen-actions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TradesScreen } from '../TradesScreen';
@@ -16,8 +17,6 @@ async function renderLoadedTrades(routes = {}) {
   await screen.findByText('Proposed AMD');
   return result;
 }
-
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('an empty log says that nothing is logged', async () => {
   renderTrades({ 'GET /events': createEventPage([]) });
@@ -44,8 +43,8 @@ test('a filter is sent to the server', async () => {
 test('a date range is sent as local midnights', async () => {
   const { api } = await renderLoadedTrades();
 
-  pressButton('Date range');
-  pressButton(/Last 7 days/);
+  await pressButton('Date range');
+  await pressButton(/Last 7 days/);
 
   await waitFor(() =>
     expect(api.getRequests('GET /events').at(-1).query).toMatchObject({
@@ -78,7 +77,7 @@ test('pull to refresh shows new events', async () => {
 test('a row opens the detail of its event', async () => {
   const { navigation } = await renderLoadedTrades();
 
-  pressButton(/Proposed AMD/);
+  await pressButton(/Proposed AMD/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'EventDetail',
@@ -92,8 +91,8 @@ describe('export', () => {
   test('leads to Plans below Trader Pro', async () => {
     const { navigation } = await renderLoadedTrades();
 
-    pressButton('Export history');
-    pressButton('See plans');
+    await pressButton('Export history');
+    await pressButton('See plans');
 
     expect(navigation.getCurrentRoute().name).toBe('Plans');
   });
@@ -105,10 +104,25 @@ describe('export', () => {
       'GET /events/export': () => new Response('a,b', { headers }),
     });
 
-    pressButton('Export history');
+    await pressButton('Export history');
 
     await waitFor(() => expect(services.files.shareCsv).toHaveBeenCalled());
     expect([...services.files.shareCsv.mock.calls[0][1]]).toEqual([97, 44, 98]);
+  });
+
+  test('shares nothing when the download breaks off', async () => {
+    // Android's fetch reports the failure on the stream only.
+    const response = new Response('a,', { headers: { 'X-Server-Time': new Date().toISOString() } });
+    const body = new ReadableStream({ pull: (controller) => controller.error(new Error('Reset')) });
+    const { services } = await renderLoadedTrades({
+      'GET /me': proUser,
+      'GET /events/export': () => Object.defineProperty(response, 'body', { value: body }),
+    });
+
+    await pressButton('Export history');
+
+    await screen.findByText('Couldn’t export your history');
+    expect(services.files.shareCsv).not.toHaveBeenCalled();
   });
 
   test('shows why it failed', async () => {
@@ -117,7 +131,7 @@ describe('export', () => {
       'GET /events/export': respondWithError(429, 'rate_limited', 'Too many attempts.'),
     });
 
-    pressButton('Export history');
+    await pressButton('Export history');
 
     expect(await screen.findByText('Too many attempts.')).toBeOnTheScreen();
   });
