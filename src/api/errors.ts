@@ -27,6 +27,12 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** A lost response or a failure inside the server can come after the request took effect. */
+export function isOutcomeUnknown(error: Error): boolean {
+  if (!(error instanceof ApiError)) return true;
+  return error.status === null || ['internal_error', 'service_unavailable'].includes(error.code);
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : errorText.unexpected;
 }

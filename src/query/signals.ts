@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { createTimeoutFetch, unwrapResponse } from '@/api/client';
+import { isOutcomeUnknown } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { useApi } from '@/services/services-context';
 
@@ -139,6 +140,13 @@ export function useDecisionAttempts() {
       error: state.error,
     }),
   });
+}
+
+/** Whether an approval of the signal is in flight, or failed in a way that may have sent an order. */
+export function useHasUnansweredApproval(signalId: string): boolean {
+  return useDecisionAttempts()
+    .filter(({ signal, decision }) => signal.id === signalId && decision === 'approve')
+    .some(({ isPending, error }) => isPending || (error !== null && isOutcomeUnknown(error)));
 }
 
 export function useCheckAgain(signalId: string) {

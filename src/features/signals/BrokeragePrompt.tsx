@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListGroup, ListRow } from '@/components';
 import { signalsText } from '@/i18n/signals';
-import { useActiveConnection } from '@/query/broker';
+import { useActiveConnection, useBrokerConnections } from '@/query/broker';
 
 const { brokerage: text } = signalsText;
 
@@ -10,6 +10,8 @@ const { brokerage: text } = signalsText;
 export function BrokeragePrompt() {
   const navigation = useNavigation();
   const connection = useActiveConnection();
+  const mode = useBrokerConnections().data?.activeMode;
+  const openConnectScreen = () => navigation.navigate('ConnectBrokerage', { mode });
 
   if (connection === null) {
     return (
@@ -19,7 +21,7 @@ export function BrokeragePrompt() {
           iconTone="solid"
           title={text.connect}
           subtitle={text.connectReason}
-          onPress={() => navigation.navigate('ConnectBrokerage')}
+          onPress={openConnectScreen}
         />
       </ListGroup>
     );
@@ -32,7 +34,7 @@ export function BrokeragePrompt() {
           iconTone="warning"
           title={text.reconnect}
           subtitle={text.reconnectReason}
-          onPress={() => navigation.navigate('ConnectBrokerage', { mode: connection.mode })}
+          onPress={openConnectScreen}
         />
       </ListGroup>
     );

@@ -11,7 +11,7 @@ const CONNECTION_ERROR_CODES: ErrorCode[] = [
   'brokerage_unreachable',
   'brokerage_not_connected',
   'reconnect_required',
-];
+] as const;
 
 /** Says why the latest decision on a signal failed. Renders nothing if it did not. */
 export function DecisionFailureBanner({ signalId }: Props) {

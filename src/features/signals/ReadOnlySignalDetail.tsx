@@ -13,7 +13,7 @@ import {
 } from '@/components';
 import { signalsText } from '@/i18n/signals';
 import { formatMoney } from '@/lib/format-number';
-import { type Signal, useCheckAgain } from '@/query/signals';
+import { type Signal, useCheckAgain, useHasUnansweredApproval } from '@/query/signals';
 import { useConnectivity } from '@/query/use-connectivity';
 import type { Tone } from '@/theme';
 
@@ -25,10 +25,20 @@ type Status = { icon: IconName; iconTone?: Tone; title: string; subtitle: string
 
 const { outcome: text } = signalsText;
 
-function getStatus({ state, reason, orderStatus }: Signal): Status {
+const CHECKING_STATUS: Status = {
+  icon: 'help-circle',
+  iconTone: 'warning',
+  title: text.checking,
+  subtitle: text.checkingDetail,
+};
+
+function getStatus({ state, reason, orderStatus }: Signal, hasUnansweredApproval: boolean): Status {
   switch (state) {
-    // A signal is read-only and still pending between its deadline and the server's update.
+    // The deadline has passed, and only the server's update can say that no order was sent.
     case 'pending':
+      return hasUnansweredApproval
+        ? CHECKING_STATUS
+        : { icon: 'clock', title: text.expired, subtitle: null };
     case 'expired':
       return { icon: 'clock', title: text.expired, subtitle: reason ?? text.noOrder };
     case 'skipped':
@@ -39,22 +49,18 @@ function getStatus({ state, reason, orderStatus }: Signal): Status {
       return { icon: 'check', iconTone: 'gain', title: text.filled, subtitle: text.filledDetail };
     case 'approved':
       return orderStatus === 'pending_submit'
-        ? {
-            icon: 'help-circle',
-            iconTone: 'warning',
-            title: text.checking,
-            subtitle: text.checkingDetail,
-          }
+        ? CHECKING_STATUS
         : { icon: 'send', iconTone: 'accent', title: text.sent, subtitle: text.awaitingFill };
   }
 }
 
 export function ReadOnlySignalDetail({ signal, dataUpdatedAt, ...screenProps }: SignalDetailProps) {
+  const hasUnansweredApproval = useHasUnansweredApproval(signal.id);
   return (
     <Screen {...screenProps} testID="signal-detail" footer={<NextStep signal={signal} />}>
       <OfflineBanner dataUpdatedAt={dataUpdatedAt} />
       <ListGroup testID="signal-status">
-        <ListRow {...getStatus(signal)} />
+        <ListRow {...getStatus(signal, hasUnansweredApproval)} />
       </ListGroup>
       <SignalOverview
         signal={signal}

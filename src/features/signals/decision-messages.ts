@@ -1,4 +1,4 @@
-import { ApiError, getErrorMessage } from '@/api/errors';
+import { getErrorMessage, isOutcomeUnknown } from '@/api/errors';
 import type { Toast } from '@/components';
 import { signalsText } from '@/i18n/signals';
 import type { DecisionOutcome, DecisionRequest } from '@/query/signals';
@@ -26,12 +26,6 @@ export function describeApproval(symbol: string, outcome: DecisionOutcome): Toas
     return { message, detail: signalsText.buySymbol(outcome.qty, symbol) };
   }
   return describeOrderResult(symbol, outcome);
-}
-
-/** A lost response or a failure inside the server can come after the order was sent. */
-function isOutcomeUnknown(error: Error): boolean {
-  if (!(error instanceof ApiError)) return true;
-  return error.status === null || ['internal_error', 'service_unavailable'].includes(error.code);
 }
 
 export function describeFailure(error: Error, { signal, decision }: DecisionRequest): Toast {

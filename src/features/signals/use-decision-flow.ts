@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { showToast } from '@/components';
 import { type Decision, type DecisionRequest, type Signal, useSendDecision } from '@/query/signals';
@@ -25,6 +26,9 @@ export function useDecisionFlow(
     },
     onError: (error, request) => showToast(describeFailure(error, request)),
   });
+
+  // A tapped push opens another proposal beneath the sheet, which would appear to confirm that one.
+  useFocusEffect(useCallback(() => () => setUnconfirmedSignalId(null), []));
 
   function sendRequest(request: DecisionRequest) {
     setUnconfirmedSignalId(null);

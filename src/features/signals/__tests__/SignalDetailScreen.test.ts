@@ -1,6 +1,6 @@
 import { advanceTime } from '@test/device-events';
 import { createSignal } from '@test/factories/signals';
-import { respondNever, respondWithError, type Routes } from '@test/fake-api';
+import { failWithNetworkError, respondNever, respondWithError, type Routes } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
 import { pressButtonAndWait } from '@test/screen-actions';
 import { screen } from '@testing-library/react-native';
@@ -60,6 +60,16 @@ test('a signal becomes read-only at its deadline', async () => {
   await advanceTime(3_000);
   expect(screen.getByText('Expired')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+test.each([
+  ['in flight', respondNever],
+  ['unanswered', failWithNetworkError],
+])('an approval that is %s at the deadline is not reported as expired', async (_, response) => {
+  await renderDetail({ expiresAt: '2027-01-12T15:30:03Z' }, { [APPROVE_ROUTE]: response });
+  await pressButtonAndWait('Approve');
+  await advanceTime(3_000);
+  expect(screen.getByTestId('signal-status')).toHaveTextContent(/Checking with your brokerage/);
 });
 
 test('the track record shows its sample size and is labelled hypothetical', async () => {

@@ -95,3 +95,10 @@ test('a closed market shows the next open in local time', async () => {
   expect(screen.getByText('Market closed.')).toBeOnTheScreen();
   expect(screen.getByText(/It opens tomorrow at 9:30 AM/)).toBeOnTheScreen();
 });
+
+test('Connect brokerage preselects the active mode', async () => {
+  const brokerage = { ...createConnectionList(), activeMode: 'live' };
+  const { navigation } = await renderSignals({}, { 'GET /broker/connections': brokerage });
+  await pressButtonAndWait(/Connect brokerage/);
+  expect(navigation.getCurrentRoute()?.params).toEqual({ mode: 'live' });
+});

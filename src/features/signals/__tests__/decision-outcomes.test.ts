@@ -115,3 +115,12 @@ test('the live confirmation closes when its signal is withdrawn', async () => {
 
   expect(screen.queryByTestId('live-approval-sheet')).toBeNull();
 });
+
+test('the live confirmation closes when another screen opens', async () => {
+  const { navigation } = await renderSignals(LIVE_FEED);
+  await pressButtonAndWait('Approve');
+
+  act(() => navigation.navigate('SignalDetail', { signalId: 'amd' }));
+
+  expect(screen.queryByTestId('live-approval-sheet', { includeHiddenElements: true })).toBeNull();
+});
