@@ -62,7 +62,7 @@ test('a live trade: subscribe, verify email, confirm, connect, confirm the order
 
   await app.tapButton('Connect');
   await app.authorizeBrokerage('Use real money');
-  await expect(page.getByText('You’re trading with real money.')).toBeVisible();
+  await expect(page.getByText('This account uses real money.')).toBeVisible();
 
   const { qty, symbol } = await user.waitForProposal();
   await page.goto('/signals');

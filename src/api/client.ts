@@ -19,6 +19,10 @@ function isApiResponse({ headers }: Response): boolean {
   return headers.has(SERVER_TIME_HEADER) || headers.get('Content-Type') === 'application/json';
 }
 
+function createNoAnswerError(code: 'timeout' | 'unreachable'): ApiError {
+  return new ApiError({ code, message: errorText[code] }, null);
+}
+
 /** Returns a fetch that aborts after timeoutMs. A slow request passes one as its fetch option. */
 export function createTimeoutFetch(timeoutMs: number) {
   return async (request: Request): Promise<Response> => {
@@ -26,10 +30,7 @@ export function createTimeoutFetch(timeoutMs: number) {
     const response = await fetch(request, { signal }).catch(() => null);
     const isServerReachable = response !== null && isApiResponse(response);
     useConnectivityStore.setState({ isServerReachable });
-    if (!isServerReachable) {
-      const code = signal.aborted ? 'timeout' : 'unreachable';
-      throw new ApiError({ code, message: errorText[code] }, null);
-    }
+    if (!isServerReachable) throw createNoAnswerError(signal.aborted ? 'timeout' : 'unreachable');
     const serverTimestamp = response.headers.get(SERVER_TIME_HEADER);
     if (serverTimestamp) syncServerClock(serverTimestamp);
     return response;
@@ -44,9 +45,11 @@ const sessionMiddleware: Middleware = {
 
   onResponse({ request, response }) {
     const { token, expireSession } = useSessionStore.getState();
-    // A late 401 for a previous session's token must not end the current session.
-    const hasCurrentToken = request.headers.get('Authorization') === `Bearer ${token}`;
-    if (response.status === 401 && hasCurrentToken) expireSession();
+    const authorization = request.headers.get('Authorization');
+    if (!token || !authorization) return;
+    // A previous session's late response must neither enter this session's cache nor end it.
+    if (authorization !== `Bearer ${token}`) throw createNoAnswerError('timeout');
+    if (response.status === 401) expireSession();
   },
 };
 
@@ -60,7 +63,10 @@ type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
 
 /** Returns the body of a successful response, and throws ApiError for any other. */
 export async function unwrapResponse<Data>(result: Promise<ApiResult<Data>>): Promise<Data> {
-  const { data, error, response } = await result;
+  const { data, error, response } = await result.catch((cause: unknown) => {
+    // The connection can also drop while the body is being read.
+    throw cause instanceof ApiError ? cause : createNoAnswerError('unreachable');
+  });
   if (!response.ok) throw new ApiError(error as Schemas['ErrorResponse'], response.status);
   return data as Data;
 }

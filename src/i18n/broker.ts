@@ -4,8 +4,8 @@ export const brokerText = {
   subtitle: 'Orders go to your own Alpaca account. Sayso never holds your money.',
   modeLabel: 'Trading mode',
   modes: {
-    paper: { title: 'Paper', subtitle: 'Simulated money. Free.' },
-    live: { title: 'Live', subtitle: 'Real money. Trader plans.' },
+    paper: { title: 'Paper', subtitle: 'Simulated money · Free' },
+    live: { title: 'Live', subtitle: 'Real money · Trader plan' },
   },
   noticeTitle: 'What you’re allowing',
   connect: 'Connect',
@@ -32,8 +32,8 @@ export const brokerText = {
 
   connectedTitle: 'Brokerage connected',
   connectedMessage: {
-    paper: 'You’re trading with simulated money. Nothing is bought until you approve it.',
-    live: 'You’re trading with real money. Nothing is bought until you approve and confirm it.',
+    paper: 'This account uses simulated money. Nothing is bought until you approve it.',
+    live: 'This account uses real money. Nothing is bought until you approve and confirm it.',
   },
   equity: 'Account equity',
   buyingPower: (amount: string) => `${amount} buying power`,

@@ -37,7 +37,7 @@ export function formatNumber(value: Numeric, fractionDigits = 0): string {
 }
 
 /** 0.12 → "+0.12". */
-export function formatSignedNumber(value: Numeric, fractionDigits = 2): string {
+function formatSignedNumber(value: Numeric, fractionDigits = 2): string {
   const number = Number(value);
   return formatSign(number, fractionDigits, '+') + formatMagnitude(number, fractionDigits);
 }

@@ -15,9 +15,13 @@ function countCalendarDays(from: Timestamp, to: Timestamp): number {
   return Math.round(difference / MILLISECONDS_PER_DAY);
 }
 
+export function getPhoneTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 /** "10:42 AM". */
-export function formatTime(timestamp: Timestamp): string {
-  return formatTimestamp(timestamp, { hour: 'numeric', minute: '2-digit' });
+export function formatTime(timestamp: Timestamp, options?: { timeZone: string }): string {
+  return formatTimestamp(timestamp, { hour: 'numeric', minute: '2-digit', ...options });
 }
 
 /** "Mar 31". */

@@ -63,7 +63,11 @@ export function useCompleteConnection() {
           fetch: createTimeoutFetch(COMPLETE_CONNECTION_TIMEOUT_MS),
         }),
       ),
-    onSuccess: () => resetModeQueries(queryClient),
+    onSuccess() {
+      // Connecting can change the active mode, so the badge stays hidden until it is known.
+      void queryClient.resetQueries({ queryKey: queryKeys.broker.connections });
+      resetModeQueries(queryClient);
+    },
     // After a timeout the server may still have stored the connection.
     onSettled: () => void queryClient.invalidateQueries(),
   });

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
 import { deviceStorage } from '@/stores/device-storage';
@@ -9,9 +9,17 @@ import { CACHE_MAX_AGE_MS } from './query-client';
 
 const STORAGE_KEY = 'query-cache';
 
-// The default drops a query whose last refetch failed, which is when its data is most needed.
-function hasRecentData({ state }: Query): boolean {
+function shouldPersistQuery({ state }: Query): boolean {
+  // A mutation that answers after a sign-out still writes its result to the cache.
+  if (['signedOut', 'expired'].includes(useSessionStore.getState().status)) return false;
+  // The default drops a query whose last refetch failed, which is when its data is most needed.
   return state.data !== undefined && Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS;
+}
+
+// Every refetch of a paged query requests each cached page again, one after another.
+function keepFirstPage(data: Partial<InfiniteData<unknown>>): unknown {
+  if (!data.pages || !data.pageParams) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
 export function createPersistOptions() {
@@ -20,7 +28,11 @@ export function createPersistOptions() {
     maxAge: CACHE_MAX_AGE_MS,
     // Response shapes can differ between releases.
     buster: Constants.expoConfig?.version,
-    dehydrateOptions: { shouldDehydrateQuery: hasRecentData, shouldDehydrateMutation: () => false },
+    dehydrateOptions: {
+      shouldDehydrateQuery: shouldPersistQuery,
+      shouldDehydrateMutation: () => false,
+      serializeData: keepFirstPage,
+    },
   };
 }
 

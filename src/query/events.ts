@@ -2,6 +2,8 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { createTimeoutFetch, unwrapResponse } from '@/api/client';
 import type { Schemas, TradingMode } from '@/api/types';
+import { getPhoneTimeZone } from '@/lib/format-time';
+import { readStream } from '@/lib/read-stream';
 import { useApi, useServices } from '@/services/services-context';
 
 import { queryKeys } from './keys';
@@ -39,15 +41,16 @@ export function useExportHistory(fileName: string) {
   const { api, files } = useServices();
   return useMutation({
     async mutationFn() {
-      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-      const content = await unwrapResponse(
+      const stream = await unwrapResponse(
         api.GET('/events/export', {
-          params: { query: { timeZone } },
-          parseAs: 'arrayBuffer',
+          params: { query: { timeZone: getPhoneTimeZone() } },
+          // On Android, arrayBuffer() resolves with a partial body when the connection drops.
+          parseAs: 'stream',
           fetch: createTimeoutFetch(TRANSFER_TIMEOUT_MS),
         }),
       );
-      await files.shareCsv(fileName, new Uint8Array(content));
+      if (!stream) throw new Error('GET /events/export returned no body.');
+      await files.shareCsv(fileName, await readStream(stream));
     },
   });
 }

@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createTimeoutFetch, unwrapResponse } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { useApi } from '@/services/services-context';
+import { useSessionStore } from '@/stores/session-store';
 
 import { DISCONNECT_TIMEOUT_MS } from './broker';
 import { queryKeys } from './keys';
@@ -29,15 +30,21 @@ export function useUpdateMe<Changes extends Schemas['ProfileUpdate']>() {
 
 export function useSignOut() {
   const api = useApi();
-  return useMutation({ mutationFn: () => unwrapResponse(api.POST('/auth/signout')) });
+  const endSession = useSessionStore((state) => state.endSession);
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.POST('/auth/signout')),
+    onSuccess: endSession,
+  });
 }
 
-export function useDeleteAccount() {
+/** onSuccess also runs when a 401 for the deleted account has already unmounted the caller. */
+export function useDeleteAccount(onSuccess: () => void) {
   const api = useApi();
   return useMutation({
     mutationFn: (body: Schemas['AccountDeletionRequest']) =>
       unwrapResponse(
         api.POST('/me/deletion', { body, fetch: createTimeoutFetch(DISCONNECT_TIMEOUT_MS) }),
       ),
+    onSuccess,
   });
 }

@@ -10,14 +10,16 @@ const PROBE_INTERVAL_MS = 5_000;
 export function useOutageRecovery(): void {
   const queryClient = useQueryClient();
   const { unreachable } = useConnectivity();
-  const hadOutageRef = useRef(false);
+  // Refetching after a shorter outage would loop without delay while a single endpoint fails.
+  const hasProbedRef = useRef(false);
 
   useEffect(() => {
-    if (hadOutageRef.current && unreachable === null) void queryClient.invalidateQueries();
-    hadOutageRef.current = unreachable === 'server' || unreachable === 'brokerage';
-    if (!hadOutageRef.current) return;
+    if (hasProbedRef.current && unreachable === null) void queryClient.invalidateQueries();
+    hasProbedRef.current = false;
+    if (unreachable !== 'server' && unreachable !== 'brokerage') return;
 
     const timer = setInterval(() => {
+      hasProbedRef.current = true;
       // Reading the account makes the server try the brokerage again.
       for (const queryKey of [queryKeys.broker.connections, queryKeys.broker.account]) {
         void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });

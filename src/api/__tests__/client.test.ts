@@ -93,6 +93,24 @@ test('keeps a new session when a 401 arrives for the previous token', async () =
   expect(useSessionStore.getState().token).toBe('second-token');
 });
 
+test('discards a response that arrives for the previous session', async () => {
+  installFakeApi({
+    'GET /me': () => {
+      useSessionStore.getState().startSession({ token: 'second-token', needsBrokerage: false });
+      return { email: 'first@example.com' };
+    },
+  });
+
+  await expect(requestMe()).rejects.toMatchObject({ status: null });
+});
+
+test('treats a truncated body as no answer', async () => {
+  const headers = { 'Content-Type': 'application/json' };
+  installFakeApi({ 'GET /me': () => new Response('{"email":"ma', { headers }) });
+
+  await expect(requestMe()).rejects.toMatchObject({ code: 'unreachable', status: null });
+});
+
 test('follows the server clock when the phone clock is wrong', async () => {
   installFakeApi({ 'GET /me': respondAtTime('2027-01-12T15:37:00.000+00:00') });
 

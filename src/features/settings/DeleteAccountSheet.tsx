@@ -26,8 +26,7 @@ export function DeleteAccountSheet({ onClose }: Props) {
   const { control, submitForm, isSubmitting, errorMessage } = useMutationForm({
     schema,
     defaultValues: { password: '' },
-    mutation: useDeleteAccount(),
-    onSuccess: finishDeletion,
+    mutation: useDeleteAccount(finishDeletion),
   });
 
   // Closing the sheet would look like a cancellation, and a sent request cannot be cancelled.

@@ -17,7 +17,7 @@ export function SignOutDialog({ onClose }: Props) {
       message={isError ? signOutText.unreachable : signOutText.message}
       confirmLabel={isError ? signOutText.confirmAnyway : signOutText.action}
       loading={isPending}
-      onConfirm={isError ? endSession : () => signOut(undefined, { onSuccess: endSession })}
+      onConfirm={isError ? endSession : signOut}
       onCancel={onClose}
     />
   );

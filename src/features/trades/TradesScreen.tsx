@@ -13,8 +13,8 @@ import {
 } from '@/components';
 import { tradesText } from '@/i18n/trades';
 import type { TabScreenProps } from '@/navigation/routes';
+import { useBrokerConnections } from '@/query/broker';
 import { useEventPages } from '@/query/events';
-import { useMe } from '@/query/me';
 
 import { type DateRange, formatDateRange, getTimeBounds } from './date-range';
 import { DateRangePicker } from './DateRangePicker';
@@ -28,7 +28,7 @@ export function TradesScreen({ navigation }: TabScreenProps<'Trades'>) {
   const [filter, setFilter] = useState<Schemas['EventFilter']>('all');
   const [range, setRange] = useState<DateRange | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const mode = useMe().data?.activeMode;
+  const mode = useBrokerConnections().data?.activeMode;
   const query = useEventPages({ filter, mode, ...(range && getTimeBounds(range)) });
   const hasEvents = Boolean(query.data?.pages[0]?.events.length);
 

@@ -1,9 +1,9 @@
 import { advanceTime, openLink } from '@test/device-events';
 import { createConnection, createConnectionList, createUser } from '@test/factories/account';
-import { respondWithError } from '@test/fake-api';
-import { pressButton } from '@test/press-button';
+import { respondNever, respondWithError } from '@test/fake-api';
 import { renderApp } from '@test/render-app';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/screen-actions';
 import { screen } from '@testing-library/react-native';
 
 import { ConnectBrokerageScreen } from '../ConnectBrokerageScreen';
@@ -186,4 +186,15 @@ describe('the return link', () => {
       state: 'state-1',
     });
   });
+});
+
+test('the previous mode’s badge is not shown after connecting', async () => {
+  const api = await launchAtConnectScreen(REDIRECT_URL);
+  api.setRoutes({ 'GET /broker/connections': respondNever });
+
+  await pressButton('Connect');
+  await pressButton('Continue');
+
+  await screen.findByRole('tab', { name: 'Today' });
+  expect(screen.queryByText('PAPER')).toBeNull();
 });
