@@ -51,7 +51,7 @@ export function setPushPermission(isPermitted: boolean): void {
   setTimeout(() => useConnectivityStore.setState({ isForeground: true }), SETTINGS_VISIT_MS);
 }
 
-export function emitNotification(notification: FakeNotification): void {
+function emitNotification(notification: FakeNotification): void {
   if (!useFakePushStore.getState().isPermitted) return;
   useNotificationStore.setState({ notification });
   receiveEmitter.emitValue(notification.data);

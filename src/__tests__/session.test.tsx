@@ -1,10 +1,12 @@
 import { advanceTime } from '@test/device-events';
 import { createUser } from '@test/factories/account';
-import { respondWithError } from '@test/fake-api';
+import { respondAfter, respondWithError } from '@test/fake-api';
 import { createFakeTokenStorage } from '@test/fake-services';
 import { getLatestSocket } from '@test/fake-socket';
 import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/screen-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { clearInitialURL } from 'expo-linking';
 
 import { deviceStorage } from '@/stores/device-storage';
 import { useSessionStore } from '@/stores/session-store';
@@ -30,6 +32,16 @@ test('a link at launch opens its screen with the tabs beneath it', async () => {
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
 });
 
+test('a link is forgotten when the app closes', async () => {
+  renderApp({ launchUrl: 'sayso://verify-email' });
+  await screen.findByText('Email verified');
+  jest.mocked(clearInitialURL).mockClear();
+
+  screen.unmount();
+
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
+});
+
 test('a link shows a guest only Sign-in', async () => {
   renderApp({ storedToken: null, launchUrl: 'sayso://verify-email' });
 
@@ -47,6 +59,21 @@ test('a revoked session returns to Sign-in with an explanation', async () => {
   expect(
     await screen.findByText('You were signed out. Sign in again to continue.'),
   ).toBeOnTheScreen();
+});
+
+test('a sign-out is not reported as an expiry when a 401 overtakes its response', async () => {
+  renderApp({
+    launchUrl: 'sayso://settings',
+    routes: { 'POST /auth/signout': respondAfter(2_000, {}) },
+  });
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+  await advanceTime(100);
+
+  act(() => useSessionStore.getState().expireSession());
+  await advanceTime(2_000);
+
+  expect(useSessionStore.getState().status).toBe('signedOut');
 });
 
 test('signing out deletes the stored token', async () => {

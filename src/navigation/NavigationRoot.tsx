@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useStoredSession } from '@/features/auth/use-stored-session';
 import { useServices } from '@/services/services-context';
@@ -22,6 +23,9 @@ export function NavigationRoot() {
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
   const linking = useMemo(() => createLinkingOptions(linkPrefix), [linkPrefix]);
+
+  // Android keeps the process after Back, so the next launch would open the last link again.
+  useEffect(() => clearInitialURL, []);
 
   if (!areFontsLoaded || !isSessionRestored || isCacheRestoring) return null;
 

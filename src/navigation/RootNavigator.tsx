@@ -7,8 +7,8 @@ import { LimitsScreen } from '@/features/limits/LimitsScreen';
 import { DisclosureScreen } from '@/features/onboarding/DisclosureScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { PlansScreen } from '@/features/plans/PlansScreen';
-import { SeasonScreen } from '@/features/season/SeasonScreen';
 import { PositionDetailScreen } from '@/features/positions/PositionDetailScreen';
+import { SeasonScreen } from '@/features/season/SeasonScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { SignalDetailScreen } from '@/features/signals/SignalDetailScreen';
 import { TrackRecordScreen } from '@/features/track-record/TrackRecordScreen';
@@ -39,7 +39,12 @@ const connectScreen = (
 const detailScreens = (
   <>
     <Stack.Screen name="SignalDetail" component={SignalDetailScreen} />
-    <Stack.Screen name="PositionDetail" component={PositionDetailScreen} />
+    <Stack.Screen
+      name="PositionDetail"
+      component={PositionDetailScreen}
+      // From iOS 26 a drag to the right anywhere goes back, and so would scrubbing the chart.
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <Stack.Screen name="EventDetail" component={EventDetailScreen} />
     <Stack.Screen name="Limits" component={LimitsScreen} />
     <Stack.Screen name="TrackRecord" component={TrackRecordScreen} />

@@ -11,7 +11,7 @@ import type {
 
 export type { StoreProduct, StorePurchase };
 
-export type PurchaseOptions = {
+type PurchaseOptions = {
   /** Binds the purchase to the signed-in account. */
   accountToken: string;
   /** An upgrade starts at once. Any other plan change starts at the next renewal. */

@@ -5,7 +5,7 @@ import type { StoryStyle } from '@/theme/reward-tokens';
 
 import { deviceStorage } from './device-storage';
 
-export type Appearance = 'system' | 'light' | 'dark';
+type Appearance = 'system' | 'light' | 'dark';
 
 type PreferencesState = {
   appearance: Appearance;
