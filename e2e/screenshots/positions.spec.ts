@@ -6,6 +6,11 @@ test.beforeEach(({ user }) => user.connectBrokerage());
 test('loading and error', ({ page, app, user }) =>
   captureLoadingAndError(page, '/positions', 'positions', () => app.launchAs(user, '/positions')));
 
+test('detail loading and error', async ({ page, app, user }) => {
+  const path = `/positions/${(await user.openPosition()).id}`;
+  await captureLoadingAndError(page, path, 'position-detail', () => app.launchAs(user, path));
+});
+
 test('no positions', async ({ page, app, user, captureScreen }) => {
   await app.launchAs(user, '/positions');
   await expect(page.getByText('No open positions')).toBeVisible();
@@ -32,6 +37,11 @@ test('open positions', async ({ page, context, app, user, control, captureScreen
   await page.getByTestId(`position-${symbol}`).click();
   await expect(page.getByTestId('price-chart')).toBeVisible();
   await captureScreen('position-detail');
+
+  await context.setOffline(true);
+  await expect(app.getButton('Close Position')).toBeDisabled();
+  await captureScreen('position-detail-offline');
+  await context.setOffline(false);
 
   await app.tapButton('Close Position');
   await captureScreen('position-close');
@@ -103,4 +113,7 @@ test('other mode', async ({ page, app, user, captureScreen }) => {
   await app.launchAs(user, '/positions');
   await expect(page.getByText('1 paper position open')).toBeVisible();
   await captureScreen('positions-other-mode');
+  await page.getByText('1 paper position open').click();
+  await expect(page.getByTestId('protection-summary')).toBeVisible();
+  await captureScreen('positions-other-mode-list');
 });

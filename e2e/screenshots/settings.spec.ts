@@ -68,6 +68,18 @@ test('a subscriber with both accounts', async ({ app, captureScreen, control, pa
   await captureScreen('settings-delete-account');
 });
 
+test('live mode', async ({ app, captureScreen, context, page, user }) => {
+  await user.connectBrokerage('live');
+  await app.launchAs(user, '/settings');
+  await tapRow(page, 'Switch to Paper');
+  await captureScreen('settings-switch-to-paper');
+  await app.tapButton('Cancel');
+
+  await context.setOffline(true);
+  await expect(page.getByTestId('offline-banner').last()).toBeVisible();
+  await captureScreen('settings-offline');
+});
+
 test('expired brokerage access', async ({ app, captureScreen, control, page, user }) => {
   await user.connectBrokerage();
   await user.openPosition();

@@ -33,7 +33,7 @@ test.describe('paper account', () => {
 
     await page.mouse.move(190, 220);
     await page.mouse.down();
-    await page.mouse.move(355, 220, { steps: 12 });
+    await page.mouse.move(345, 220, { steps: 12 });
     await captureScreen('signals-swipe-approve');
     await page.mouse.move(40, 220, { steps: 12 });
     await captureScreen('signals-swipe-skip');
@@ -65,6 +65,37 @@ test.describe('paper account', () => {
     await control.fillOrders();
     await expect(app.getButton('View position')).toBeVisible();
     await captureScreen('signal-detail-filled');
+  });
+
+  test('detail loading and error', async ({ page, app, user }) => {
+    const { id } = await user.waitForProposal();
+    // A pending signal would be shown from the feed, without its own request.
+    await user.callApi('POST', `/signals/${id}/skip`);
+    const path = `/signals/${id}`;
+    await captureLoadingAndError(page, path, 'signal-detail', () => app.launchAs(user, path));
+  });
+
+  test('detail offline and skipped', async ({ page, context, app, user, captureScreen }) => {
+    const { id } = await user.waitForProposal();
+    await app.launchAs(user, `/signals/${id}`);
+    await expect(app.getButton('Approve')).toBeEnabled();
+    await context.setOffline(true);
+    await expect(page.getByTestId('signal-detail').getByTestId('offline-banner')).toBeVisible();
+    await captureScreen('signal-detail-offline');
+    await context.setOffline(false);
+
+    await app.tapButton('Skip');
+    await expect(page.getByTestId('signal-status')).toContainText('Skipped');
+    await captureScreen('signal-detail-skipped');
+  });
+
+  test('paused proposals', async ({ app, user, captureScreen }) => {
+    const { id } = await user.waitForProposal();
+    await user.callApi('POST', `/signals/${id}/skip`);
+    await user.callApi('PATCH', '/limits', { isPaused: true });
+    await app.launchAs(user, '/signals');
+    await expect(app.getButton('Review limits')).toBeVisible();
+    await captureScreen('signals-paused');
   });
 
   test('rejected order', async ({ page, app, user, control, captureScreen }) => {

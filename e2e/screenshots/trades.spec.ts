@@ -1,3 +1,4 @@
+import { captureViewport, VIEWPORTS } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadingAndError } from '../support/responses';
 
@@ -5,13 +6,26 @@ test('empty log', async ({ page, app, user, captureScreen }) => {
   await app.launchAs(user, '/trades');
   await expect(page.getByText('Nothing logged yet.')).toBeVisible();
   await captureScreen('trades-empty');
+  await page.getByRole('radio', { name: 'Exits' }).click();
+  await expect(app.getButton('Show everything')).toBeVisible();
+  await captureScreen('trades-no-match');
   await app.tapButton('Export history');
   await captureScreen('trades-export-locked');
   await app.tapButton('Not now');
   await app.tapButton('Date range');
   await captureScreen('trades-date-range');
-  await page.getByText('Choose dates').click();
-  await captureScreen('trades-calendar');
+});
+
+// The calendar measures its width only once, so it is opened again for each viewport.
+test('calendar', async ({ page, app, user }) => {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await app.launchAs(user, '/trades');
+    await app.tapButton('Date range');
+    await page.getByText('Choose dates').click();
+    await expect(page.getByText('Apply')).toBeVisible();
+    await captureViewport(page, 'trades-calendar', viewport);
+  }
 });
 
 test('loading and error', async ({ page, app, user }) => {
@@ -53,4 +67,7 @@ test('a finished trade', async ({ page, context, app, user, control, captureScre
   await page.getByText('Report a problem').click();
   await app.fillField('What went wrong?', 'My brokerage shows a different sale price.');
   await captureScreen('event-detail-report');
+  await app.tapButton('Close');
+  await expect(app.getButton('Keep writing')).toBeVisible();
+  await captureScreen('event-detail-report-discard');
 });
