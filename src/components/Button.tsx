@@ -11,7 +11,7 @@ import { type ColorName, opacities, radii, sizes, spacing, useTheme } from '@/th
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type Variant = 'primary' | 'secondary' | 'destructive' | 'text';
+type Variant = 'primary' | 'secondary' | 'destructive' | 'destructivePrimary' | 'text';
 type Palette = { label: ColorName; background?: ColorName; border?: ColorName };
 
 type Props = {
@@ -34,6 +34,7 @@ const PALETTES: Record<Variant, Palette> = {
   primary: { label: 'onAccent', background: 'accent' },
   secondary: { label: 'text', background: 'panel', border: 'border' },
   destructive: { label: 'loss', background: 'panel', border: 'border' },
+  destructivePrimary: { label: 'onAccent', background: 'loss' },
   text: { label: 'accent' },
 };
 

@@ -15,6 +15,8 @@ type Props = {
   /** Oldest first. Points are spaced evenly, so hours when the market is closed leave no gap. */
   prices: readonly Numeric[];
   height: number;
+  /** Fills the free height of the parent, with `height` as the minimum. */
+  grows?: boolean;
   /** The accessible name. */
   label: string;
   color?: ColorName;
@@ -48,7 +50,8 @@ function buildLevels(entryPrice: Numeric | null, stopPrice: Numeric | null): Lev
 
 export const PriceChart = memo(function PriceChart({
   prices,
-  height,
+  height: minHeight,
+  grows = false,
   label,
   color = 'text',
   entryPrice = null,
@@ -59,10 +62,12 @@ export const PriceChart = memo(function PriceChart({
   const chartTheme = useChartTheme();
   const { width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * spacing.lg);
+  const [height, setHeight] = useState(minHeight);
+  const frameStyle = { minHeight, flexGrow: grows ? 1 : 0 };
 
   if (prices.length < 2) {
     return (
-      <View style={[styles.placeholder, { height, backgroundColor: colors.input }]}>
+      <View style={[styles.placeholder, frameStyle, { backgroundColor: colors.input }]}>
         <Text variant="label" color="textSecondary">
           {commonText.chartUnavailable}
         </Text>
@@ -78,10 +83,12 @@ export const PriceChart = memo(function PriceChart({
   return (
     <View
       testID="price-chart"
-      style={[{ height }, !onScrub && styles.inert]}
+      style={[frameStyle, !onScrub && styles.inert]}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is hidden behind another one reports a width of 0.
-        if (layout.width > 0) setWidth(layout.width);
+        if (layout.width === 0) return;
+        setWidth(layout.width);
+        setHeight(layout.height);
       }}
     >
       <View style={styles.chart}>

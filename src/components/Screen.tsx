@@ -21,6 +21,8 @@ type Props = {
   testID?: string;
 };
 
+const SCROLL_THROTTLE_MS = 16;
+
 export function Screen({
   children,
   header,
@@ -36,6 +38,8 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const headerBorderColor = header && isScrolled ? colors.border : colors.background;
   const scrollsUnderFooter = contentHeight - viewportHeight > styles.scrollContent.paddingBottom;
   const footerBorderColor = scrollsUnderFooter ? colors.border : colors.background;
 
@@ -59,6 +63,9 @@ export function Screen({
             refreshControl={refreshControl}
             onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
             onContentSizeChange={(_, height) => setContentHeight(height)}
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+            scrollEventThrottle={SCROLL_THROTTLE_MS}
+            style={[styles.scrollView, { borderColor: headerBorderColor }]}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
           >
@@ -78,6 +85,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  scrollView: { borderTopWidth: sizes.border },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
   footer: {
     borderTopWidth: sizes.border,

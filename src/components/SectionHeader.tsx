@@ -1,14 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { Badge } from './Badge';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 
-type Props = { title: string; detail?: string };
+type Props = { title: string; detail?: string; badge?: string };
 
-export function SectionHeader({ title, detail }: Props) {
+export function SectionHeader({ title, detail, badge }: Props) {
   return (
-    <View style={styles.header}>
+    <SplitRow style={styles.header}>
       <Text variant="heading" role="heading">
         {title}
       </Text>
@@ -17,17 +19,11 @@ export function SectionHeader({ title, detail }: Props) {
           {detail}
         </Text>
       )}
-    </View>
+      {badge !== undefined && <Badge label={badge} />}
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    marginTop: spacing.xs,
-  },
+  header: { marginTop: spacing.xs },
 });

@@ -8,8 +8,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { timings } from '@/motion';
-import { opacities, radii, spacing, useTheme } from '@/theme';
+import { opacities, radii, sizes, spacing, useTheme } from '@/theme';
 
+import { Card } from './Card';
 import { ListGroup } from './ListGroup';
 
 type Props = { width?: DimensionValue; height?: number; radius?: keyof typeof radii };
@@ -30,6 +31,17 @@ export function Skeleton({ width = '100%', height = spacing.lg, radius = 'badge'
         pulseStyle,
       ]}
     />
+  );
+}
+
+export function SkeletonCard() {
+  return (
+    <Card>
+      <Skeleton width="35%" height={spacing.xl} />
+      <Skeleton width="70%" />
+      <Skeleton width="55%" />
+      <Skeleton height={sizes.touchTarget} radius="banner" />
+    </Card>
   );
 }
 

@@ -1,27 +1,27 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, timings } from '@/motion';
-import { shadows, spacing } from '@/theme';
+import { radii, shadows, spacing, useTheme } from '@/theme';
 
-import { Card } from './Card';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 import { hideToast, useToastStore } from './toast-store';
 
 const TOAST_KINDS = {
-  info: { icon: 'info', color: 'accent', timeoutMs: 3500 },
-  success: { icon: 'check-circle', color: 'gain', timeoutMs: 3500 },
-  error: { icon: 'alert-circle', color: 'loss', timeoutMs: 6000 },
+  info: { icon: 'info', tone: 'accent', timeoutMs: 3500 },
+  success: { icon: 'check', tone: 'gain', timeoutMs: 3500 },
+  error: { icon: 'alert-circle', tone: 'loss', timeoutMs: 6000 },
 } as const;
 
 /** Renders the current toast at the top edge, clear of the buttons at the bottom of a screen. */
 export function ToastHost() {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
-  const { icon, color, timeoutMs } = TOAST_KINDS[toast?.kind ?? 'info'];
+  const { icon, tone, timeoutMs } = TOAST_KINDS[toast?.kind ?? 'info'];
   const opacity = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: opacity.get(),
@@ -43,20 +43,39 @@ export function ToastHost() {
   return (
     <Animated.View
       testID="toast"
-      style={[styles.toast, { top: insets.top + spacing.xs }, animatedStyle]}
+      style={[
+        styles.toast,
+        { top: insets.top + spacing.xs, backgroundColor: colors.text },
+        animatedStyle,
+      ]}
     >
-      <Card style={styles.card}>
-        <ListRow
-          leading={<Icon name={icon} color={color} />}
-          title={toast.message}
-          subtitle={toast.detail}
-        />
-      </Card>
+      <IconCircle icon={icon} tone={tone} />
+      <View style={styles.text}>
+        <Text weight="semibold" color="background">
+          {toast.message}
+        </Text>
+        {toast.detail ? (
+          <Text variant="label" color="background">
+            {toast.detail}
+          </Text>
+        ) : null}
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'none' },
-  card: { padding: 0, boxShadow: shadows.overlay },
+  toast: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    boxShadow: shadows.overlay,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1 },
 });

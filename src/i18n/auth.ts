@@ -1,7 +1,7 @@
 export const authText = {
   appName: 'Sayso',
   tagline: 'Nothing is bought without your say\u2011so.',
-  signInPrompt: 'New here? Paper trading is free.',
+  signInPrompt: 'Sign in or create an account. It’s free to start, with simulated money.',
   signInFailed: 'Sign-in failed, try again.',
   sessionExpired: 'You were signed out. Sign in again to continue.',
   riskNotice: 'Not financial advice. Trading carries risk, including loss of principal.',

@@ -3,7 +3,7 @@ export const notificationsText = {
   channelNames: {
     proposal: 'Proposals',
     trade: 'Fills and exits',
-    protection: 'Stop problems',
+    protection: 'Stop warnings',
   },
   problemTitles: {
     denied: 'Notifications are off',

@@ -2,7 +2,7 @@ export const onboardingText = {
   slides: {
     scan: {
       title: 'Ideas, with reasons',
-      body: 'Sayso scans US stocks every market minute, proposes trades and shows you why.',
+      body: 'Sayso scans US stocks every minute, proposes trades and shows you why.',
     },
     swipe: {
       title: 'You make every call',
@@ -10,7 +10,7 @@ export const onboardingText = {
     },
     stop: {
       title: 'A stop on every position',
-      body: 'Orders go to your own brokerage with a stop attached. Start free, with simulated money.',
+      body: 'Each order goes to your own brokerage with a stop, which sells if the price falls to it.',
     },
   },
   illustration: {
@@ -22,6 +22,10 @@ export const onboardingText = {
     approve: 'Approve',
     entry: 'Entry',
     stop: 'Stop',
+    proposal: 'Buy 13 ACME?',
+    proposalDetail: 'Proposed, with reasons',
+    approval: 'You approved',
+    approvalDetail: 'Only then is it ordered',
     stopStatus: 'Stop is working',
     stopLocation: 'At your brokerage',
   },

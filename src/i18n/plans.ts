@@ -9,7 +9,7 @@ export const plansText = {
   currentStatus: (plan: string) => `You’re on ${plan}.`,
   renewsOn: (date: string) => `It renews on ${date}.`,
   endsOn: (date: string) => `It ends on ${date}.`,
-  changesOn: (plan: string, date: string) => `${plan} starts on ${date}.`,
+  changesOn: (plan: string, date: string) => `It changes to ${plan} on ${date}.`,
 
   signalAllowance: (limit: number | null) =>
     limit === null ? 'Unlimited signals' : `${formatCount(limit, 'signal')} a day`,

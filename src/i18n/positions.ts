@@ -32,6 +32,7 @@ export const positionsText = {
     inProgress: 'An order is in progress at your brokerage',
     needsAttention: (count: number) =>
       `${formatCount(count, 'position needs', 'positions need')} your attention`,
+    checkSymbols: (symbols: string[]) => `Open ${symbols.join(', ')} for details`,
     checked: (age: string) => `Checked with your brokerage ${age}`,
   },
 
@@ -53,7 +54,7 @@ export const positionsText = {
     pendingDetail: 'Waiting for your brokerage to confirm it',
     unprotected: 'No working stop',
     unprotectedDetail: 'Sayso is placing it again',
-    closing: 'Selling at market',
+    closing: 'Selling at the market price',
     closingDetail: 'Waiting for the fill',
     queued: 'Sells at the next open',
     queuedDetail: (time: string) => `The market opens ${time}. Your stop stays until then.`,
@@ -76,6 +77,7 @@ export const positionsText = {
   lastStop: 'Last stop',
   opened: 'Opened',
   closed: 'Closed',
+  released: 'Managed until',
   viewProposal: 'Why this was proposed',
 
   protectiveExit: {
@@ -98,7 +100,7 @@ export const positionsText = {
 
   release: {
     title: 'Stop managing',
-    subtitle: 'Keep the shares and handle them yourself',
+    subtitle: 'Handle the shares yourself',
     confirmTitle: (symbol: string) => `Stop managing ${symbol}?`,
     consequence:
       'Nothing is sold. The shares and any working stop stay at your brokerage, and Sayso no longer watches, replaces or raises that stop. You can’t undo this.',
@@ -111,6 +113,7 @@ export const positionsText = {
       'This cancels the stop and sells at the market price, which can differ from the one shown.',
     queuedConsequence: (time: string) =>
       `The market is closed. Your stop stays in place, and the shares are sold at the market price when it opens ${time}. You can cancel until then.`,
+    estimatedPl: 'Estimated P/L',
     confirm: 'Sell now',
     confirmQueued: 'Sell at the open',
     cancel: 'Cancel sale',

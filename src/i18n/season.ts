@@ -19,6 +19,7 @@ export const seasonText = {
 
   leaderboard: 'Leaderboard',
   you: 'You',
+  unranked: '—',
   emptyLeaderboard: {
     title: 'Nobody has XP yet',
     message: 'Review a proposal or finish a daily task to get on the board.',

@@ -28,7 +28,7 @@ export const settingsText = {
   connected: (equity: string) => `Connected · ${equity}`,
   accessExpired: 'Access expired. Tap to reconnect.',
   notConnected: 'Not connected',
-  notConnectedHint: 'You can view proposals, but not approve them.',
+  notConnectedHint: 'Proposals are view\u2011only',
   connect: 'Connect brokerage',
 
   trading: 'Trading',
@@ -38,13 +38,13 @@ export const settingsText = {
     title: 'Protective exits',
     subtitle: 'New positions raise their stop as the price rises',
   },
-  protectiveExitsLocked: 'Trader Pro raises your stop as the price rises. Every plan gets a stop.',
+  protectiveExitsLocked: 'Every plan gets a stop. Trader Pro also raises it as the price rises.',
 
   notifications: 'Notifications',
   proposals: { title: 'Proposals', subtitle: 'When the engine proposes a trade' },
-  tradeAlerts: { title: 'Trade alerts', subtitle: 'Fills, exits and stop problems' },
-  alertsMailed: 'Stop problems are always emailed to you too.',
-  alertsNotMailed: 'Verify your email to get stop problems there too.',
+  tradeAlerts: { title: 'Trade alerts', subtitle: 'Fills, exits and stop warnings' },
+  alertsMailed: 'Warnings about a stop are always emailed too.',
+  alertsNotMailed: 'Verify your email to get stop warnings there too.',
 
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
@@ -77,7 +77,7 @@ export const disconnectText = {
   actionForMode: (mode: TradingMode) => `Disconnect ${MODE_NAMES[mode]}`,
   title: (mode: TradingMode) => `Disconnect your ${mode} account?`,
   message: (brokerageName: string) =>
-    `Your positions and their stops stay at ${brokerageName}, but Sayso stops watching them. Waiting proposals are withdrawn, and queued closes and stop changes are cancelled.`,
+    `Your positions and their stops stay at ${brokerageName}, but Sayso no longer watches them.\n\nWaiting proposals are withdrawn, and queued sales and stop changes are cancelled.`,
 
   resultTitle: 'Brokerage disconnected',
   unconfirmedStops: (symbols: string[], brokerageName: string) =>

@@ -35,17 +35,17 @@ export const signalsText = {
   factorStrength: 'Influence on the score',
   confidence: 'Confidence',
   confidenceMeaning:
-    'Confidence is the estimated chance that this trade is ahead, after costs, at its stop or after five trading days, whichever comes first. Values near 50% are normal.',
+    'Confidence is the estimated chance that this trade avoids its stop and is ahead after five trading days, costs included. Values near 50% are normal.',
   riskNotice: 'A stop can fill below its price. Not financial advice.',
 
   size: {
     shares: 'Shares',
     stepperLabel: 'shares',
-    maximum: (qty: number) => `${formatNumber(qty)} at most`,
+    maximum: (qty: number) => `Up to ${formatNumber(qty)}`,
     presets: 'Share of the proposed size',
     fullSize: 'Full',
     openRisk: 'Open risk after approval',
-    openRiskMeaning: 'What you lose if this stop and all your others fill',
+    openRiskMeaning: 'Your loss if every stop is hit',
     updateFailed: 'Couldn’t update the figures for this size.',
   },
 
@@ -64,9 +64,9 @@ export const signalsText = {
 
   brokerage: {
     connect: 'Connect brokerage',
-    connectReason: 'You need one to approve a trade.',
+    connectReason: 'Needed to approve trades',
     reconnect: 'Reconnect brokerage',
-    reconnectReason: 'Its sign-in has expired.',
+    reconnectReason: 'Sayso’s access expired',
   },
 
   outcome: {

@@ -16,5 +16,5 @@ export const todayText = {
   marketOpens: (time: string) => `The market opens ${time}`,
   proposalsUnavailable: 'Couldn’t load your proposals.',
 
-  trackRecord: { title: 'Track record', subtitle: 'How every proposal turned out' },
+  trackRecord: { title: 'Track record', subtitle: 'How past proposals turned out' },
 };

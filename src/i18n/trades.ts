@@ -5,7 +5,7 @@ export const tradesText = {
   empty: {
     title: 'Nothing logged yet.',
     message: 'Every proposal, decision, fill and exit will be recorded here.',
-    action: 'See proposals',
+    action: 'Review proposals',
   },
   noMatch: {
     message: 'No events match this filter and these dates.',
@@ -40,8 +40,8 @@ export const tradesText = {
     entry: 'Entry',
     stop: 'Stop',
     confidence: 'Confidence',
-    viewProposal: 'View the proposal',
-    viewPosition: 'View the position',
+    viewProposal: 'View proposal',
+    viewPosition: 'View position',
   },
   report: {
     title: 'Report a problem',

@@ -1,18 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Logo, Screen, Text } from '@/components';
+import { Banner, Button, Card, Logo, Screen, Text } from '@/components';
+import { TradeStepsIllustration } from '@/features/onboarding/TradeStepsIllustration';
 import { authText } from '@/i18n/auth';
 import { useSessionStore } from '@/stores/session-store';
-import { spacing } from '@/theme';
+import { radii, spacing, tones, useTheme } from '@/theme';
 
 import { AuthSheet } from './AuthSheet';
 
-const LOGO_SIZE = 88;
+const LOGO_SIZE = 32;
 
 export function SignInScreen() {
   const isSessionExpired = useSessionStore((state) => state.status === 'expired');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const illustrationTone = useTheme().isDark ? 'accent' : 'solid';
 
   return (
     <Screen
@@ -28,15 +30,18 @@ export function SignInScreen() {
     >
       <View style={styles.brand}>
         <Logo size={LOGO_SIZE} />
-        <Text variant="display" role="heading" style={styles.appName}>
+        <Text variant="title" role="heading">
           {authText.appName}
         </Text>
-        <Text variant="heading" weight="medium" align="center">
-          {authText.tagline}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {authText.signInPrompt}
-        </Text>
+      </View>
+      <Card tone={illustrationTone} style={styles.illustration}>
+        <View style={StyleSheet.absoluteFill}>
+          <TradeStepsIllustration ringColor={tones[illustrationTone].foreground} />
+        </View>
+      </Card>
+      <View style={styles.introduction}>
+        <Text variant="headline">{authText.tagline}</Text>
+        <Text color="textSecondary">{authText.signInPrompt}</Text>
       </View>
       <AuthSheet visible={isSheetOpen} onDismiss={() => setIsSheetOpen(false)} />
     </Screen>
@@ -44,7 +49,8 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  appName: { marginTop: spacing.md },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
+  illustration: { flexGrow: 1, minHeight: 160, borderRadius: radii.sheet, overflow: 'hidden' },
+  introduction: { gap: spacing.sm, marginTop: spacing.sm },
   riskNotice: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Button, Card, IconCircle, ModeBadge, Screen, Text } from '@/components';
+import { Button, Card, IconCircle, KeyFigure, Screen, Text } from '@/components';
 import { brokerText } from '@/i18n/broker';
 import { commonText } from '@/i18n/common';
 import { formatMoney } from '@/lib/format-number';
@@ -24,19 +24,13 @@ export function ConnectionSummary({ connection, onContinue }: Props) {
           {brokerText.connectedMessage[connection.mode]}
         </Text>
       </View>
-      <Card style={styles.account}>
-        <View style={styles.accountHeader}>
-          <Text variant="label" color="textSecondary">
-            {brokerText.equity}
-          </Text>
-          <ModeBadge mode={connection.mode} />
-        </View>
-        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(connection.equity)}
-        </Text>
-        <Text color="textSecondary">
-          {brokerText.buyingPower(formatMoney(connection.buyingPower))}
-        </Text>
+      <Card>
+        <KeyFigure
+          label={brokerText.equity}
+          mode={connection.mode}
+          amount={connection.equity}
+          caption={brokerText.buyingPower(formatMoney(connection.buyingPower))}
+        />
       </Card>
     </Screen>
   );
@@ -45,6 +39,4 @@ export function ConnectionSummary({ connection, onContinue }: Props) {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: spacing.xl },
   result: { alignItems: 'center', gap: spacing.md },
-  account: { gap: spacing.xs },
-  accountHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

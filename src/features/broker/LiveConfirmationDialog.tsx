@@ -1,4 +1,4 @@
-import { ConfirmDialog } from '@/components';
+import { ConfirmDialog, ModeBadge } from '@/components';
 import { brokerText } from '@/i18n/broker';
 
 type Props = {
@@ -10,5 +10,7 @@ type Props = {
 };
 
 export function LiveConfirmationDialog(props: Props) {
-  return <ConfirmDialog {...brokerText.liveConfirmation} {...props} />;
+  return (
+    <ConfirmDialog {...brokerText.liveConfirmation} badge={<ModeBadge mode="live" />} {...props} />
+  );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Badge, Button, Card, Icon, Skeleton, Text } from '@/components';
+import { Badge, Button, Card, Icon, Skeleton, SplitRow, Text } from '@/components';
 import { plansText } from '@/i18n/plans';
 import { spacing } from '@/theme';
 
@@ -34,7 +34,7 @@ export function PlanCard({
   const planName = plansText.planNames[plan];
   return (
     <Card highlighted={highlighted} testID={`plan-${plan}`} style={styles.card}>
-      <View style={styles.header}>
+      <SplitRow>
         <Text variant="title" role="heading">
           {planName}
         </Text>
@@ -47,7 +47,7 @@ export function PlanCard({
             </Text>
           </Text>
         )}
-      </View>
+      </SplitRow>
       <View style={styles.features}>
         {features.map((feature) => (
           <View key={feature} style={styles.feature}>
@@ -75,13 +75,6 @@ export function PlanCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
   features: { gap: spacing.xxs },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   featureText: { flex: 1 },

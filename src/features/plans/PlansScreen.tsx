@@ -1,17 +1,15 @@
-import { DetailHeader, QueryState, Screen, Skeleton } from '@/components';
+import { DetailHeader, QueryState, Screen, Skeleton, SkeletonCard } from '@/components';
 import { plansText } from '@/i18n/plans';
 import { usePlanOverview } from '@/query/plans';
 
 import { PlanList } from './PlanList';
 
-const CARD_SKELETON_HEIGHT = 168;
-
 const skeleton = (
   <>
     <Skeleton width="75%" />
-    <Skeleton height={CARD_SKELETON_HEIGHT} radius="card" />
-    <Skeleton height={CARD_SKELETON_HEIGHT} radius="card" />
-    <Skeleton height={CARD_SKELETON_HEIGHT} radius="card" />
+    <SkeletonCard />
+    <SkeletonCard />
+    <SkeletonCard />
   </>
 );
 

@@ -7,6 +7,8 @@ import { formatUpcomingTime } from '@/lib/format-time';
 import { type PositionDetail, useClosePosition } from '@/query/positions';
 import { getServerTime } from '@/stores/server-clock-store';
 
+import { SaleEstimate } from './SaleEstimate';
+
 type Props = { position: PositionDetail; disabled: boolean };
 
 const { close: text } = positionsText;
@@ -44,7 +46,9 @@ export function ClosePositionButton({ position, disabled }: Props) {
         errorMessage={closePosition.error ? getErrorMessage(closePosition.error) : undefined}
         onConfirm={() => closePosition.mutate(undefined, { onSuccess: closeDialog })}
         onCancel={closeDialog}
-      />
+      >
+        {isMarketOpen && <SaleEstimate position={position} />}
+      </ConfirmDialog>
     </>
   );
 }

@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-
-import { ListGroup, ListRow, SignedAmount, Text, ValueRow } from '@/components';
+import { KeyFigure, ListGroup, ListRow, ValueRow } from '@/components';
 import { positionsText } from '@/i18n/positions';
 import { formatMoney, formatNumber } from '@/lib/format-number';
 import { formatDateTime } from '@/lib/format-time';
@@ -17,12 +15,7 @@ export function ClosedPosition({ position }: Props) {
   return (
     <>
       {realizedPl !== null && (
-        <View accessible>
-          <Text variant="label" color="textSecondary">
-            {positionsText.realizedPl}
-          </Text>
-          <SignedAmount variant="display" amount={realizedPl} />
-        </View>
+        <KeyFigure label={positionsText.realizedPl} amount={realizedPl} signed />
       )}
       <ListGroup testID="exit-reason">
         <ListRow
@@ -43,7 +36,10 @@ export function ClosedPosition({ position }: Props) {
         <ValueRow label={positionsText.lastStop} value={formatMoney(position.stopPrice)} />
         <ValueRow label={positionsText.opened} value={formatDateTime(position.openedAt)} />
         {closedAt !== null && (
-          <ValueRow label={positionsText.closed} value={formatDateTime(closedAt)} />
+          <ValueRow
+            label={isReleased ? positionsText.released : positionsText.closed}
+            value={formatDateTime(closedAt)}
+          />
         )}
       </ListGroup>
       <ListGroup>

@@ -18,7 +18,10 @@ export function OpenPosition({ position, disabled }: Props) {
   return (
     <>
       {notice && (
-        <ListGroup testID="protection-notice">
+        <ListGroup
+          tone={notice.iconTone === 'loss' ? 'loss' : undefined}
+          testID="protection-notice"
+        >
           <ListRow {...notice} />
         </ListGroup>
       )}

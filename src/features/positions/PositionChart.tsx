@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 
 import {
   getAmountColor,
+  KeyFigure,
   PriceChart,
   SectionState,
   SegmentedControl,
   SignedAmount,
-  Text,
 } from '@/components';
 import { commonText } from '@/i18n/common';
 import { positionsText } from '@/i18n/positions';
@@ -41,24 +40,23 @@ export function PositionChart({ position }: Props) {
 
   return (
     <>
-      <View accessible testID="position-price">
-        <Text variant="label" color="textSecondary">
-          {position.companyName}
-        </Text>
-        <Text variant="display" tabular>
-          {formatMoney(price)}
-        </Text>
-        <Text color="textSecondary">
-          <SignedAmount
-            weight="semibold"
-            amount={computeUnrealizedPl(position, price)}
-            fraction={Number(price) / Number(position.avgEntry) - 1}
-          />{' '}
-          {scrubbedPoint
-            ? formatRecentTime(scrubbedPoint.at, getServerTime())
-            : positionsText.sinceEntry}
-        </Text>
-      </View>
+      <KeyFigure
+        testID="position-price"
+        label={position.companyName}
+        amount={price}
+        caption={
+          <>
+            <SignedAmount
+              weight="semibold"
+              amount={computeUnrealizedPl(position, price)}
+              fraction={Number(price) / Number(position.avgEntry) - 1}
+            />{' '}
+            {scrubbedPoint
+              ? formatRecentTime(scrubbedPoint.at, getServerTime())
+              : positionsText.sinceEntry}
+          </>
+        }
+      />
       <SectionState
         query={historyQuery}
         skeletonHeight={CHART_HEIGHT}
@@ -71,7 +69,7 @@ export function PositionChart({ position }: Props) {
             label={commonText.priceChart(position.symbol)}
             color={getAmountColor(computeUnrealizedPl(position, lastPrice))}
             entryPrice={position.avgEntry}
-            stopPrice={position.stopPrice}
+            stopPrice={position.protection === 'unprotected' ? null : position.stopPrice}
             onScrub={setScrubIndex}
           />
         )}

@@ -51,9 +51,11 @@ export function PositionRow({ position }: Props) {
         <Text variant="label" color="textSecondary">
           {positionsText.holding(position.qty, formatMoney(position.avgEntry))}
         </Text>
-        <Text variant="label" color="textSecondary">
-          {commonText.stopLevel(formatMoney(position.stopPrice))}
-        </Text>
+        {position.protection !== 'unprotected' && (
+          <Text variant="label" color="textSecondary">
+            {commonText.stopLevel(formatMoney(position.stopPrice))}
+          </Text>
+        )}
         {badge && <Badge {...badge} style={styles.badge} />}
       </View>
       {fontScale <= MAX_SPARKLINE_FONT_SCALE && (

@@ -13,7 +13,15 @@ export function PositionStats({ position }: Props) {
     <StatRow>
       <Stat label={positionsText.shares} value={formatNumber(position.qty)} />
       <Stat label={positionsText.marketValue} value={formatMoney(marketValue)} />
-      <Stat label={positionsText.atStop} value={formatSignedMoney(position.plAtStop)} />
+      {position.protection === 'unprotected' ? (
+        <Stat
+          label={positionsText.atStop}
+          value={positionsText.badge.unprotected}
+          valueColor="loss"
+        />
+      ) : (
+        <Stat label={positionsText.atStop} value={formatSignedMoney(position.plAtStop)} />
+      )}
     </StatRow>
   );
 }

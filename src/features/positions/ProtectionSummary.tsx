@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ListGroup, ListRow } from '@/components';
 import { positionsText } from '@/i18n/positions';
 import { formatAge } from '@/lib/format-time';
@@ -30,7 +32,7 @@ function getSummary({
       icon: 'shield-off',
       iconTone: 'loss',
       title: text.needsAttention(symbolsAtRisk.length),
-      subtitle: symbolsAtRisk.join(', '),
+      subtitle: text.checkSymbols(symbolsAtRisk),
     };
   }
   if (positions.some(({ isReadOnly }) => isReadOnly)) return UNMONITORED_STATUS;
@@ -51,9 +53,15 @@ function getSummary({
 }
 
 export function ProtectionSummary({ list }: Props) {
+  const navigation = useNavigation();
+  const summary = getSummary(list);
+  const reconnectBrokerage = () => navigation.navigate('ConnectBrokerage', { mode: list.mode });
   return (
-    <ListGroup testID="protection-summary">
-      <ListRow {...getSummary(list)} />
+    <ListGroup tone={summary.iconTone === 'loss' ? 'loss' : undefined} testID="protection-summary">
+      <ListRow
+        {...summary}
+        onPress={summary === UNMONITORED_STATUS ? reconnectBrokerage : undefined}
+      />
     </ListGroup>
   );
 }

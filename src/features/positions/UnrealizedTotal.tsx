@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-
-import { SignedAmount, Text } from '@/components';
+import { KeyFigure } from '@/components';
 import { positionsText } from '@/i18n/positions';
 import type { Position } from '@/query/positions';
 import { usePriceStore } from '@/stores/price-store';
@@ -19,11 +17,6 @@ export function UnrealizedTotal({ positions }: Props) {
   );
 
   return (
-    <View accessible testID="unrealized-total">
-      <Text variant="label" color="textSecondary">
-        {positionsText.unrealizedPl}
-      </Text>
-      <SignedAmount variant="display" amount={total} />
-    </View>
+    <KeyFigure label={positionsText.unrealizedPl} amount={total} signed testID="unrealized-total" />
   );
 }

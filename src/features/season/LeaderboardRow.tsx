@@ -15,7 +15,7 @@ export function LeaderboardRow({ entry, isOwn }: Props) {
   return (
     <View accessible testID="leaderboard-row" style={styles.row}>
       <Text weight="medium" color={isOwn ? 'accent' : 'textSecondary'} tabular style={styles.rank}>
-        {formatNumber(entry.rank)}
+        {entry.xp > 0 ? formatNumber(entry.rank) : seasonText.unranked}
       </Text>
       <View style={styles.identity}>
         <Text weight="medium" color={color} numberOfLines={1} style={styles.name}>

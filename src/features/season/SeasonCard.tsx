@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Card, Icon, ProgressBar, SectionState, Text } from '@/components';
+import { Card, Icon, ProgressBar, SectionState, SplitRow, Text } from '@/components';
 import { seasonText } from '@/i18n/season';
 import { useSeason } from '@/query/activity';
 import { opacities, spacing } from '@/theme';
@@ -29,12 +29,12 @@ export function SeasonCard() {
         >
           <Card style={styles.card}>
             <View style={styles.row}>
-              <View style={styles.summary}>
+              <SplitRow style={styles.summary}>
                 <Text weight="medium">{season.name}</Text>
                 <Text variant="label" color="textSecondary" tabular>
                   {seasonText.standing(season.ownEntry.xp, season.ownEntry.rank)}
                 </Text>
-              </View>
+              </SplitRow>
               <Icon name="chevron-right" />
             </View>
             <ProgressBar
@@ -51,13 +51,6 @@ export function SeasonCard() {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  summary: { flex: 1 },
   pressed: { opacity: opacities.pressed },
 });

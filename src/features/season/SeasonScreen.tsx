@@ -8,6 +8,8 @@ import {
   SectionHeader,
   SectionState,
   Skeleton,
+  SkeletonCard,
+  SkeletonList,
   Text,
 } from '@/components';
 import { seasonText } from '@/i18n/season';
@@ -19,22 +21,21 @@ import { LeaderboardList } from './LeaderboardList';
 import { LeaderboardRow } from './LeaderboardRow';
 import { TierCard } from './TierCard';
 
-const TIER_SKELETON_HEIGHT = 186;
 const LEADERBOARD_SKELETON_HEIGHT = 280;
 
 const skeleton = (
   <>
     <Skeleton width="55%" height={spacing.xxl} />
     <Skeleton width="85%" height={spacing.md} />
-    <Skeleton height={TIER_SKELETON_HEIGHT} radius="card" />
-    <Skeleton height={LEADERBOARD_SKELETON_HEIGHT} radius="card" />
+    <SkeletonCard />
+    <SkeletonList />
   </>
 );
 
 export function SeasonScreen() {
   const seasonQuery = useSeason();
   const leaderboardQuery = useLeaderboard();
-  const ownEntry = (leaderboardQuery.data ?? seasonQuery.data)?.ownEntry;
+  const ownEntry = seasonQuery.data && (leaderboardQuery.data ?? seasonQuery.data).ownEntry;
 
   return (
     <Screen

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Card, IconCircle, ProgressBar, Text } from '@/components';
+import { Card, IconCircle, ProgressBar, SplitRow, Text } from '@/components';
 import { seasonText } from '@/i18n/season';
 import { opacities, spacing } from '@/theme';
 
@@ -13,7 +13,7 @@ import { computeTierProgress } from './tier-progress';
 type Props = { season: Schemas['SeasonOverview'] };
 
 const MEDAL_SIZE = 36;
-const TIER_WIDTH = 72;
+const MIN_TIER_WIDTH = 72;
 
 function TierIcon({ tier }: { tier: Schemas['SeasonTier'] }) {
   if (!tier.isUnlocked) return <IconCircle icon="lock" />;
@@ -28,7 +28,7 @@ export function TierCard({ season }: Props) {
 
   return (
     <Card>
-      <View style={styles.header}>
+      <SplitRow>
         <Text variant="title" tabular testID="season-xp">
           {seasonText.xp(season.ownEntry.xp)}
         </Text>
@@ -37,14 +37,9 @@ export function TierCard({ season }: Props) {
             ? seasonText.xpToTier(nextTier.remainingXp, nextTier.number)
             : seasonText.allTiersUnlocked}
         </Text>
-      </View>
+      </SplitRow>
       <ProgressBar progress={fraction} label={seasonText.tierProgress} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.tierScrollView}
-        contentContainerStyle={styles.tiers}
-      >
+      <View style={styles.tiers}>
         {season.tiers.map((tier) => (
           <Pressable
             key={tier.xp}
@@ -53,7 +48,7 @@ export function TierCard({ season }: Props) {
             onPress={tier.storyStyle && (() => setIsChoosingStyle(true))}
             style={({ pressed }) => [
               styles.tier,
-              { width: TIER_WIDTH * fontScale },
+              { minWidth: MIN_TIER_WIDTH * fontScale },
               pressed && tier.storyStyle && styles.pressed,
             ]}
           >
@@ -66,7 +61,7 @@ export function TierCard({ season }: Props) {
             </Text>
           </Pressable>
         ))}
-      </ScrollView>
+      </View>
       <StoryStyleSheet
         visible={isChoosingStyle}
         tiers={season.tiers}
@@ -77,16 +72,13 @@ export function TierCard({ season }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: {
+  tiers: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.md,
   },
-  tierScrollView: { marginHorizontal: -spacing.lg },
-  tiers: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  tier: { alignItems: 'center' },
+  tier: { flexGrow: 1, width: '33%', alignItems: 'center' },
   tierXp: { marginTop: spacing.xs },
   pressed: { opacity: opacities.pressed },
 });

@@ -56,7 +56,7 @@ export function DeleteAccountSheet({ onClose }: Props) {
           style={styles.action}
         />
         <Button
-          variant="destructive"
+          variant="destructivePrimary"
           label={deletionText.confirm}
           loading={isSubmitting}
           onPress={submitForm}

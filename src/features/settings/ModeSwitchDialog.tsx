@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@/api/errors';
 import type { TradingMode } from '@/api/types';
-import { ConfirmDialog, showToast, Text } from '@/components';
+import { ConfirmDialog, ModeBadge, showToast, Text } from '@/components';
 import { brokerText } from '@/i18n/broker';
 import { modeSwitchText } from '@/i18n/settings';
 import { useSwitchMode } from '@/query/broker';
@@ -24,6 +24,7 @@ export function ModeSwitchDialog({ mode, onClose }: Props) {
     <ConfirmDialog
       {...CONFIRMATIONS[mode]}
       visible
+      badge={<ModeBadge mode={mode} />}
       loading={isPending}
       errorMessage={error ? getErrorMessage(error) : undefined}
       onConfirm={() =>

@@ -18,7 +18,7 @@ export function CardStack({ hasNextCard, ...cardProps }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stack: { paddingBottom: spacing.sm },
+  stack: { flexGrow: 1, paddingBottom: spacing.sm, marginBottom: -spacing.sm },
   backCard: {
     top: spacing.xl,
     borderRadius: radii.sheet,

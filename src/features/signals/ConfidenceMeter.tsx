@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar, Text } from '@/components';
+import { ProgressBar, SplitRow, Text } from '@/components';
 import { signalsText } from '@/i18n/signals';
 import { formatPercent } from '@/lib/format-number';
 import { spacing } from '@/theme';
@@ -10,14 +10,14 @@ type Props = { confidence: number };
 export function ConfidenceMeter({ confidence }: Props) {
   return (
     <View style={styles.meter}>
-      <View style={styles.labels}>
+      <SplitRow>
         <Text variant="label" color="textSecondary">
           {signalsText.confidence}
         </Text>
         <Text weight="semibold" tabular>
           {formatPercent(confidence)}
         </Text>
-      </View>
+      </SplitRow>
       <ProgressBar progress={confidence} label={signalsText.confidence} />
     </View>
   );
@@ -25,5 +25,4 @@ export function ConfidenceMeter({ confidence }: Props) {
 
 const styles = StyleSheet.create({
   meter: { gap: spacing.xs },
-  labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

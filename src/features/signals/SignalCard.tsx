@@ -8,9 +8,8 @@ import {
   View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Card, Icon, type IconName, Text } from '@/components';
+import { Card, Icon, type IconName, SplitRow, Text } from '@/components';
 import { signalsText } from '@/i18n/signals';
 import { formatMoney } from '@/lib/format-number';
 import type { Decision, Signal } from '@/query/signals';
@@ -19,6 +18,7 @@ import { opacities, radii, sizes, spacing } from '@/theme';
 import { ConfidenceMeter } from './ConfidenceMeter';
 import { Countdown } from './Countdown';
 import { FactorList } from './FactorList';
+import { Reasoning } from './Reasoning';
 import { SignalHeading } from './SignalHeading';
 import { SignalPrices } from './SignalPrices';
 
@@ -29,19 +29,14 @@ type Props = {
   onDecide: (decision: Decision) => void;
 };
 
-// The chart takes the height that the header, the card's text, the buttons and the tabs leave.
-const HEIGHT_WITHOUT_CHART = 624;
+// The chart grows into the height that the card's text and any banners leave.
 const MIN_CHART_HEIGHT = 96;
-const MAX_CHART_HEIGHT = 220;
 const NARROW_WINDOW_WIDTH = 360;
 
 export function SignalCard({ signal, decisions, onDecide }: Props) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
-  const availableHeight = windowHeight - insets.top - insets.bottom - HEIGHT_WITHOUT_CHART;
-  const chartHeight = Math.min(MAX_CHART_HEIGHT, Math.max(MIN_CHART_HEIGHT, availableHeight));
 
   function openDetail() {
     navigation.navigate('SignalDetail', { signalId: signal.id });
@@ -77,18 +72,18 @@ export function SignalCard({ signal, decisions, onDecide }: Props) {
             isSample={signal.isSample}
             trailing={<Countdown expiresAt={signal.expiresAt} />}
           />
-          <View style={styles.row}>
+          <SplitRow>
             <Text variant="title">{signalsText.buyShares(signal.qty)}</Text>
             <Text color="textSecondary">
               {signalsText.approximateCost(formatMoney(signal.cost, 0))}
             </Text>
-          </View>
-          <SignalPrices signal={signal} chartHeight={chartHeight} />
+          </SplitRow>
+          <SignalPrices signal={signal} chartHeight={MIN_CHART_HEIGHT} grows />
           <ConfidenceMeter confidence={signal.confidence} />
-          <Text>{isExpanded ? signal.reasoning : signal.headline}</Text>
+          <Text>{signal.headline}</Text>
         </View>
       </GestureDetector>
-      <View style={styles.row}>
+      <SplitRow>
         <CardLink
           label={signalsText.why}
           icon={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -96,9 +91,10 @@ export function SignalCard({ signal, decisions, onDecide }: Props) {
           onPress={() => setIsExpanded(!isExpanded)}
         />
         <CardLink label={signalsText.details} icon="chevron-right" onPress={openDetail} />
-      </View>
+      </SplitRow>
       {isExpanded && (
         <View style={styles.explanation}>
+          <Reasoning reasoning={signal.reasoning} omitsHeadline />
           <FactorList factors={signal.factors} plain />
           <Text variant="label" color="textSecondary">
             {signalsText.confidenceMeaning}
@@ -129,16 +125,9 @@ function CardLink({ label, icon, expanded, onPress }: CardLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: spacing.xs, borderRadius: radii.sheet },
+  card: { flexGrow: 1, gap: 0, paddingBottom: spacing.xs, borderRadius: radii.sheet },
   narrowCard: { paddingHorizontal: spacing.md },
-  summary: { gap: spacing.md },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  summary: { flexGrow: 1, gap: spacing.md },
   link: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, Skeleton } from '@/components';
+import { Card, Skeleton, SplitRow } from '@/components';
 import { radii, spacing } from '@/theme';
 
 export function SignalCardSkeleton() {
@@ -9,11 +9,11 @@ export function SignalCardSkeleton() {
       <Skeleton width="35%" height={spacing.xxl} />
       <Skeleton width="65%" />
       <Skeleton height={160} radius="banner" />
-      <View style={styles.stats}>
+      <SplitRow>
         <Skeleton width="28%" height={spacing.xxxl} />
         <Skeleton width="28%" height={spacing.xxxl} />
         <Skeleton width="28%" height={spacing.xxxl} />
-      </View>
+      </SplitRow>
       <Skeleton />
       <Skeleton width="80%" />
     </Card>
@@ -22,5 +22,4 @@ export function SignalCardSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, borderRadius: radii.sheet },
-  stats: { flexDirection: 'row', justifyContent: 'space-between' },
 });

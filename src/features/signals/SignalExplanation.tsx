@@ -6,6 +6,7 @@ import type { Signal } from '@/query/signals';
 
 import { ConfidenceMeter } from './ConfidenceMeter';
 import { FactorList } from './FactorList';
+import { Reasoning } from './Reasoning';
 
 type Props = { signal: Signal };
 
@@ -18,7 +19,9 @@ export function SignalExplanation({ signal }: Props) {
   return (
     <>
       <SectionHeader title={signalsText.whyTitle} />
-      <Text>{signal.reasoning}</Text>
+      <Card>
+        <Reasoning reasoning={signal.reasoning} />
+      </Card>
       <FactorList factors={signal.factors} />
       <Card>
         <ConfidenceMeter confidence={signal.confidence} />

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PriceChart, Stat, StatRow, Text } from '@/components';
+import { PriceChart, SplitRow, Stat, StatRow, Text } from '@/components';
 import { commonText } from '@/i18n/common';
 import { signalsText } from '@/i18n/signals';
 import { formatMoney, formatPercent } from '@/lib/format-number';
@@ -10,19 +10,20 @@ import type { Signal } from '@/query/signals';
 import { useLivePrice } from '@/stores/price-store';
 import { getServerTime } from '@/stores/server-clock-store';
 
-type Props = { signal: Signal; chartHeight: number };
+type Props = { signal: Signal; chartHeight: number; grows?: boolean };
 
 /** The chart, and under it the entry, the stop and the loss at the stop. */
-export function SignalPrices({ signal, chartHeight }: Props) {
+export function SignalPrices({ signal, chartHeight, grows = false }: Props) {
   const { chart, symbol, entryPrice, stopPrice, lossAtStopFraction } = signal;
   const prices = useMemo(() => chart.map(({ price }) => price), [chart]);
 
   return (
     <>
-      <View>
+      <View style={grows && styles.growing}>
         <PriceChart
           prices={prices}
           height={chartHeight}
+          grows={grows}
           label={commonText.priceChart(symbol)}
           entryPrice={entryPrice}
           stopPrice={stopPrice}
@@ -54,13 +55,13 @@ export function SignalPrices({ signal, chartHeight }: Props) {
 function TimeAxis({ points }: { points: Signal['chart'] }) {
   const endPoints = points.filter((_, index) => index === 0 || index === points.length - 1);
   return (
-    <View aria-hidden style={styles.axis}>
+    <SplitRow aria-hidden>
       {endPoints.map(({ at }) => (
         <Text key={at} variant="badge" weight="regular" color="textSecondary">
           {formatRecentTime(at, getServerTime())}
         </Text>
       ))}
-    </View>
+    </SplitRow>
   );
 }
 
@@ -76,5 +77,5 @@ function EntryStat({ signal }: { signal: Signal }) {
 }
 
 const styles = StyleSheet.create({
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  growing: { flexGrow: 1 },
 });

@@ -35,7 +35,7 @@ export function SwipeHint({ decision, activeDecision, label, icon, color }: Prop
     >
       <View style={[styles.pill, { backgroundColor: colors[color] }]}>
         <Icon name={icon} color="onAccent" />
-        <Text weight="semibold" color="onAccent">
+        <Text weight="semibold" color="onAccent" style={styles.label}>
           {label}
         </Text>
       </View>
@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
   approve: { alignItems: 'flex-start' },
   skip: { alignItems: 'flex-end' },
   pill: {
+    // The part of the card that is still on the screen at the threshold.
+    maxWidth: '60%',
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.full,
   },
+  label: { flexShrink: 1 },
 });

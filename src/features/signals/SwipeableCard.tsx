@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   interpolate,
@@ -66,9 +67,9 @@ export function SwipeableCard({ signal, sentDecision, onDecide }: Props) {
   });
 
   return (
-    <Animated.View style={enteringStyle}>
+    <Animated.View style={[styles.growing, enteringStyle]}>
       <GestureDetector gesture={gesture}>
-        <Animated.View testID="signal-card" style={dragStyle}>
+        <Animated.View testID="signal-card" style={[styles.growing, dragStyle]}>
           <SignalCard signal={signal} decisions={decisions} onDecide={handleDecision} />
           <SwipeHint
             decision="approve"
@@ -87,3 +88,7 @@ export function SwipeableCard({ signal, sentDecision, onDecide }: Props) {
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+});

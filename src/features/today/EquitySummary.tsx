@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { getAmountColor, PriceChart, SignedAmount, Skeleton, Text } from '@/components';
+import { getAmountColor, KeyFigure, PriceChart, SignedAmount, Skeleton } from '@/components';
 import { todayText } from '@/i18n/today';
 import { formatMoney } from '@/lib/format-number';
 import { formatRecentTime } from '@/lib/format-time';
@@ -27,34 +27,33 @@ export function EquitySummary({ connection }: Props) {
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
   const points = history.data?.points ?? [];
   const scrubbedPoint = scrubIndex === null ? undefined : points[scrubIndex];
+  const changeColor = getAmountColor(account.todayPl);
+  const todayChange = (
+    <>
+      <SignedAmount
+        amount={account.todayPl}
+        fraction={account.todayPlPercent / 100}
+        weight="semibold"
+      />{' '}
+      {todayText.today}
+    </>
+  );
 
   return (
     <View>
-      <Text variant="label" color="textSecondary">
-        {todayText.equity}
-      </Text>
-      <Text variant="display" tabular numberOfLines={1} adjustsFontSizeToFit testID="equity">
-        {formatMoney((scrubbedPoint ?? account).equity)}
-      </Text>
-      {scrubbedPoint ? (
-        <Text color="textSecondary">{formatRecentTime(scrubbedPoint.at, getServerTime())}</Text>
-      ) : (
-        <Text color="textSecondary">
-          <SignedAmount
-            amount={account.todayPl}
-            fraction={account.todayPlPercent / 100}
-            weight="semibold"
-          />{' '}
-          {todayText.today}
-        </Text>
-      )}
+      <KeyFigure
+        testID="equity"
+        label={todayText.equity}
+        amount={(scrubbedPoint ?? account).equity}
+        caption={scrubbedPoint ? formatRecentTime(scrubbedPoint.at, getServerTime()) : todayChange}
+      />
       {history.isLoading && <Skeleton height={CHART_HEIGHT} radius="banner" />}
       {points.length > 1 && (
         <PriceChart
           prices={points.map((point) => point.equity)}
           height={CHART_HEIGHT}
           label={todayText.equityChart}
-          color={getAmountColor(account.todayPl)}
+          color={changeColor === 'text' ? 'accent' : changeColor}
           onScrub={setScrubIndex}
         />
       )}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
 
-import { ListGroup, ListRow, Sheet } from '@/components';
+import { Icon, ListGroup, ListRow, Sheet } from '@/components';
 import { tradesText } from '@/i18n/trades';
 import { getServerTime } from '@/stores/server-clock-store';
 
-import { type DateRange, formatDateRange, getRecentDays } from './date-range';
+import { type DateRange, formatDateRange, getRecentDays, isSameRange } from './date-range';
 
 registerTranslation('en', en);
 
@@ -16,6 +16,19 @@ type Props = {
   onSelect: (range: DateRange | null) => void;
   onDismiss: () => void;
 };
+
+type OptionProps = { title: string; value?: string; isSelected: boolean; onPress: () => void };
+
+function RangeOption({ isSelected, ...rowProps }: OptionProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      titleColor={isSelected ? 'accent' : 'text'}
+      leading={isSelected ? <Icon name="check-circle" color="accent" /> : <Icon name="circle" />}
+      showChevron={false}
+    />
+  );
+}
 
 export function DateRangePicker({ range, onSelect, onDismiss }: Props) {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
@@ -43,17 +56,28 @@ export function DateRangePicker({ range, onSelect, onDismiss }: Props) {
   return (
     <Sheet visible title={text.title} onDismiss={onDismiss}>
       <ListGroup plain>
-        {PRESET_DAY_COUNTS.map((dayCount) => (
-          <ListRow
-            key={dayCount}
-            title={text.recentDays(dayCount)}
-            value={formatDateRange(getRecentDays(dayCount, today))}
-            showChevron={false}
-            onPress={() => onSelect(getRecentDays(dayCount, today))}
-          />
-        ))}
-        <ListRow title={text.allTime} showChevron={false} onPress={() => onSelect(null)} />
-        <ListRow title={text.custom} onPress={() => setIsCalendarOpen(true)} />
+        {PRESET_DAY_COUNTS.map((dayCount) => {
+          const preset = getRecentDays(dayCount, today);
+          return (
+            <RangeOption
+              key={dayCount}
+              title={text.recentDays(dayCount)}
+              value={formatDateRange(preset)}
+              isSelected={range !== null && isSameRange(range, preset)}
+              onPress={() => onSelect(preset)}
+            />
+          );
+        })}
+        <RangeOption
+          title={text.allTime}
+          isSelected={range === null}
+          onPress={() => onSelect(null)}
+        />
+        <ListRow
+          title={text.custom}
+          leading={<Icon name="calendar" />}
+          onPress={() => setIsCalendarOpen(true)}
+        />
       </ListGroup>
     </Sheet>
   );

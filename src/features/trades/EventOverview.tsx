@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Card, ListGroup, ListRow, SectionHeader, SignedAmount, Text } from '@/components';
+import { Card, KeyFigure, ListGroup, ListRow, SectionHeader, Text } from '@/components';
 import { tradesText } from '@/i18n/trades';
 import { formatDateTime } from '@/lib/format-time';
 
@@ -25,12 +25,7 @@ export function EventOverview({ detail, onReportProblem }: Props) {
       </View>
       {realizedPl !== null && (
         <Card>
-          <View accessible>
-            <Text variant="label" color="textSecondary">
-              {text.realizedPl}
-            </Text>
-            <SignedAmount variant="headline" amount={realizedPl} testID="realized-pl" />
-          </View>
+          <KeyFigure label={text.realizedPl} amount={realizedPl} signed testID="realized-pl" />
         </Card>
       )}
       {signal && (

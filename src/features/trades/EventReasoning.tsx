@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { Card, Divider, Stat, StatRow, Text } from '@/components';
+import { Reasoning } from '@/features/signals/Reasoning';
 import { tradesText } from '@/i18n/trades';
 import { formatMoney, formatPercent } from '@/lib/format-number';
 
@@ -12,7 +13,7 @@ export function EventReasoning({ signal }: Props) {
       <Text variant="label" color="textSecondary">
         {`${signal.companyName} · ${signal.setupName}`}
       </Text>
-      <Text>{signal.reasoning}</Text>
+      <Reasoning reasoning={signal.reasoning} />
       <Divider />
       <StatRow>
         <Stat label={text.entry} value={formatMoney(signal.entryPrice)} />

@@ -15,10 +15,12 @@ type Props = {
 
 export function EventTimeline({ timeline, selectedEvent }: Props) {
   const { colors } = useTheme();
+  const dates = timeline.map(({ at }) => formatDate(at));
   return (
     <Card testID="event-timeline" style={styles.card}>
       {timeline.map((event, index) => {
         const isLast = index === timeline.length - 1;
+        const isFirstOfDay = dates[index] !== dates[index - 1];
         return (
           <View key={event.id} accessible style={styles.step}>
             <View style={styles.rail}>
@@ -32,7 +34,8 @@ export function EventTimeline({ timeline, selectedEvent }: Props) {
               <EventDescription event={event} />
             </View>
             <Text variant="label" color="textSecondary" align="right" style={styles.time}>
-              {`${formatTime(event.at)}\n${formatDate(event.at)}`}
+              {formatTime(event.at)}
+              {isFirstOfDay && `\n${dates[index]}`}
             </Text>
           </View>
         );

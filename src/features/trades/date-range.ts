@@ -18,7 +18,15 @@ export function getTimeBounds({ startDate, endDate }: DateRange): { from: string
   };
 }
 
+function isSameDay(first: Date, second: Date): boolean {
+  return first.toDateString() === second.toDateString();
+}
+
+export function isSameRange(first: DateRange, second: DateRange): boolean {
+  return isSameDay(first.startDate, second.startDate) && isSameDay(first.endDate, second.endDate);
+}
+
 export function formatDateRange({ startDate, endDate }: DateRange): string {
-  const isOneDay = startDate.toDateString() === endDate.toDateString();
+  const isOneDay = isSameDay(startDate, endDate);
   return isOneDay ? formatDate(startDate) : `${formatDate(startDate)} – ${formatDate(endDate)}`;
 }

@@ -45,6 +45,21 @@ test('Close Position sends nothing until it is confirmed', async () => {
   expect(api.getRequests(CLOSE_ROUTE)).toEqual([]);
 });
 
+test('the close confirmation shows the value and the P/L of the sale', async () => {
+  await renderDetail();
+  await pressButtonAndWait('Close Position');
+  expect(screen.getByTestId('sale-estimate')).toHaveTextContent(
+    'Market value$2,453.20Estimated P/L+$42.20',
+  );
+});
+
+test('a position without a working stop shows no stop level and no result at the stop', async () => {
+  await renderDetail({ protection: 'unprotected' });
+  await screen.findByTestId('price-chart');
+  expect(screen.queryByText('Stop $235.20')).toBeNull();
+  expect(screen.queryByText('−$59.00')).toBeNull();
+});
+
 test('a double tap on the confirmation sends one close request', async () => {
   const { api } = await renderDetail();
   await pressButtonAndWait('Close Position');

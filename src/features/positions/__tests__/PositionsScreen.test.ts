@@ -63,6 +63,23 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+test('a row without a working stop shows no stop price', async () => {
+  await renderPositions(createPositionList([createPosition({ protection: 'unprotected' })]));
+  expect(screen.getByTestId('position-AAPL')).toHaveTextContent(
+    'AAPL10 at $241.10No stop$245.32+$42.20',
+  );
+});
+
+test('the summary of read-only positions opens Connect Brokerage for their mode', async () => {
+  const position = createPosition({ protection: 'unmonitored', isReadOnly: true });
+  const { navigation } = await renderPositions(createPositionList([position], { mode: 'live' }));
+  await pressButtonAndWait(/Brokerage not connected/);
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ConnectBrokerage',
+    params: { mode: 'live' },
+  });
+});
+
 test('positions of the other mode open under their own badge', async () => {
   await renderPositions(({ query }: RecordedRequest) =>
     query.mode === 'live'
