@@ -1,8 +1,7 @@
 """Seeded synthetic bars with breakouts on demand. Each function depends on its arguments only.
 
-On every weekday each stock meets the conditions of one setup, then trades just below its
-opening-range high, so the engine proposes nothing. From a scripted minute on, the stock trades
-above that high.
+Every stock trades below its opening-range high, so the engine proposes nothing. From a scripted
+minute on, the stock trades above that high.
 """
 
 from collections.abc import Iterable
@@ -16,6 +15,7 @@ from dev.market.synthetic_session import (
     LISTINGS,
     SESSION_MINUTES,
     generate_session,
+    has_breakout_setup,
 )
 from sayso.core.clock import get_new_york_date, get_new_york_midnight
 from sayso.engine import MARKET_SYMBOL, OPENING_RANGE_MINUTES
@@ -25,9 +25,6 @@ from sayso.market_data.types import Bar
 
 SYNTHETIC_SYMBOLS = tuple(LISTINGS)
 SCRIPTABLE_SYMBOLS = tuple(symbol for symbol in LISTINGS if symbol != MARKET_SYMBOL)
-
-BREAKOUT_VOLUME_MULTIPLE = 9
-BREAKOUT_VOLUME_DECAY_MINUTES = 2
 
 
 @dataclass(frozen=True)
@@ -50,22 +47,42 @@ class BreakoutScript:
         return (self.scan_at - _get_open_time(self.session_date)) // ONE_MINUTE - 1
 
 
+def list_setup_symbols(session_date: date) -> list[str]:
+    """The stocks whose breakout the engine would propose on `session_date`."""
+    return [symbol for symbol in SCRIPTABLE_SYMBOLS if has_breakout_setup(symbol, session_date)]
+
+
 def generate_minute_bars(
     symbol: str, session_date: date, scripts: Iterable[BreakoutScript] = ()
 ) -> list[Bar]:
-    """The 390 bars of a weekday. Only the symbol's first script of that day applies."""
-    breakout_indexes = [
+    """The 390 bars of a weekday."""
+    breakout_index = _find_breakout_index(symbol, session_date, scripts)
+    return list(_build_minute_bars(symbol, session_date, breakout_index))
+
+
+def generate_daily_bar(
+    symbol: str, session_date: date, scripts: Iterable[BreakoutScript] = ()
+) -> Bar:
+    breakout_index = _find_breakout_index(symbol, session_date, scripts)
+    return _build_daily_bar(symbol, session_date, breakout_index)
+
+
+def _find_breakout_index(
+    symbol: str, session_date: date, scripts: Iterable[BreakoutScript]
+) -> int | None:
+    """Only the symbol's first script of that day applies."""
+    indexes = [
         script.bar_index
         for script in scripts
         if script.symbol == symbol and script.session_date == session_date
     ]
-    return list(_build_minute_bars(symbol, session_date, min(breakout_indexes, default=None)))
+    return min(indexes, default=None)
 
 
 @lru_cache(maxsize=4096)
-def generate_daily_bar(symbol: str, session_date: date) -> Bar:
-    """The unscripted day, so that one day's scripts never change another day's setups."""
-    opens, highs, lows, closes, volumes = _compute_ohlcv(symbol, session_date, None).tolist()
+def _build_daily_bar(symbol: str, session_date: date, breakout_index: int | None) -> Bar:
+    ohlcv = _compute_ohlcv(symbol, session_date, breakout_index)
+    opens, highs, lows, closes, volumes = ohlcv.tolist()
     midnight = get_new_york_midnight(session_date)
     return Bar(midnight, opens[0], max(highs), min(lows), closes[-1], sum(volumes))
 
@@ -80,17 +97,11 @@ def _build_minute_bars(
 
 
 def _compute_ohlcv(symbol: str, session_date: date, breakout_index: int | None) -> FloatArray:
-    session = generate_session(symbol, session_date)
-    path, volumes = session.path.copy(), session.volumes.copy()
-    if breakout_index is not None:
-        elapsed_minutes = np.arange(SESSION_MINUTES - breakout_index)
-        path[breakout_index + 1 :] = session.breakout_path[elapsed_minutes]
-        decay = np.exp(-elapsed_minutes / BREAKOUT_VOLUME_DECAY_MINUTES)
-        volumes[breakout_index:] *= 1 + BREAKOUT_VOLUME_MULTIPLE * decay
-    opens, closes = path[:-1], path[1:]
+    session = generate_session(symbol, session_date, breakout_index)
+    opens, closes = session.path[:-1], session.path[1:]
     highs = np.maximum(opens, closes) * (1 + session.upper_wicks)
     lows = np.minimum(opens, closes) * (1 - session.lower_wicks)
-    return np.vstack([np.round([opens, highs, lows, closes], 2), np.ceil(volumes)])
+    return np.vstack([np.round([opens, highs, lows, closes], 2), np.ceil(session.volumes)])
 
 
 def _get_open_time(session_date: date) -> datetime:

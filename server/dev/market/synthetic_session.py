@@ -1,6 +1,8 @@
-"""The unscripted price path of one synthetic symbol on one weekday.
+"""The price path of one synthetic symbol on one weekday.
 
-Distances are in units of the listing's volatility, on a logarithmic price scale.
+Each symbol alternates between a long rally and a short decline. Every session sets its low and its
+high within the opening range, so nothing breaks out unless it is scripted. Distances are in ATRs on
+a logarithmic price scale, and a depth is a distance below the day's high.
 """
 
 import zlib
@@ -16,129 +18,168 @@ from sayso.engine.bars import FloatArray
 
 
 class Listing(NamedTuple):
+    # The price halfway through a rally.
     price: float
-    volatility: float
+    atr_to_price_ratio: float
 
 
-class CycleDay(NamedTuple):
-    # The day's high relative to the trend line. Depths are distances below that high.
-    high_level: float
-    open_depth: float
-    close_depth: float
-    volume_multiple: float
+class DailyLevels(NamedTuple):
+    """Relative to the listing's price."""
+
+    high: float
+    close: float
 
 
 @dataclass(frozen=True)
 class SyntheticSession:
     # The opening price, then each minute's close.
     path: FloatArray
-    # The closes that replace `path` from a scripted minute on.
-    breakout_path: FloatArray
     upper_wicks: FloatArray
     lower_wicks: FloatArray
     volumes: FloatArray
 
 
-# Prices are those of the trend line on REFERENCE_DATE.
 LISTINGS = {
-    "NVDA": Listing(187, 0.040),
-    "AMD": Listing(214, 0.048),
-    "AAPL": Listing(272, 0.026),
-    "AMZN": Listing(231, 0.031),
-    "MSFT": Listing(484, 0.025),
-    "META": Listing(660, 0.035),
-    "GOOGL": Listing(313, 0.031),
-    "TSLA": Listing(450, 0.050),
-    "AVGO": Listing(346, 0.044),
-    "NFLX": Listing(94, 0.035),
-    "UBER": Listing(82, 0.037),
-    "JPM": Listing(322, 0.025),
-    "PLTR": Listing(178, 0.050),
-    "CRM": Listing(265, 0.033),
-    "ORCL": Listing(195, 0.045),
-    "SHOP": Listing(161, 0.049),
-    "COIN": Listing(226, 0.053),
-    "MU": Listing(285, 0.050),
-    "DIS": Listing(114, 0.026),
-    "V": Listing(350, 0.022),
-    "WMT": Listing(111, 0.024),
-    "XOM": Listing(120, 0.024),
-    "BA": Listing(217, 0.033),
-    "CAT": Listing(573, 0.031),
-    "HD": Listing(344, 0.025),
-    "QCOM": Listing(171, 0.034),
-    "PANW": Listing(184, 0.035),
-    "ABNB": Listing(136, 0.033),
-    "SBUX": Listing(84, 0.030),
-    "NKE": Listing(64, 0.033),
-    "SPY": Listing(682, 0.011),
+    "NVDA": Listing(187, 0.023),
+    "AMD": Listing(214, 0.028),
+    "AAPL": Listing(272, 0.015),
+    "AMZN": Listing(231, 0.018),
+    "MSFT": Listing(484, 0.014),
+    "META": Listing(660, 0.020),
+    "GOOGL": Listing(313, 0.018),
+    "TSLA": Listing(450, 0.029),
+    "AVGO": Listing(346, 0.026),
+    "NFLX": Listing(94, 0.020),
+    "UBER": Listing(82, 0.021),
+    "JPM": Listing(322, 0.014),
+    "PLTR": Listing(178, 0.029),
+    "CRM": Listing(265, 0.019),
+    "ORCL": Listing(195, 0.026),
+    "SHOP": Listing(161, 0.028),
+    "COIN": Listing(226, 0.031),
+    "MU": Listing(285, 0.029),
+    "DIS": Listing(114, 0.015),
+    "V": Listing(350, 0.013),
+    "WMT": Listing(111, 0.014),
+    "XOM": Listing(120, 0.014),
+    "BA": Listing(217, 0.019),
+    "CAT": Listing(573, 0.018),
+    "HD": Listing(344, 0.014),
+    "QCOM": Listing(171, 0.020),
+    "PANW": Listing(184, 0.020),
+    "ABNB": Listing(136, 0.019),
+    "SBUX": Listing(84, 0.017),
+    "NKE": Listing(64, 0.019),
+    "SPY": Listing(682, 0.006),
 }
-REFERENCE_DATE = date(2027, 1, 4)
-TREND_PER_SESSION = 0.0005
 
-# Each day still has its setup when a holiday removes any other day.
-CYCLE = (
-    CycleDay(-0.50, open_depth=0.30, close_depth=0.36, volume_multiple=2.7),  # opening volume
-    CycleDay(-0.44, open_depth=0.50, close_depth=0.40, volume_multiple=2.2),  # opening volume
-    CycleDay(-0.24, open_depth=0.18, close_depth=0.40, volume_multiple=1.0),  # gap up
-    CycleDay(-0.04, open_depth=0.18, close_depth=0.32, volume_multiple=1.0),  # gap up
-    CycleDay(0.00, open_depth=0.50, close_depth=0.34, volume_multiple=1.0),  # 20-day high
-    CycleDay(0.00, open_depth=0.55, close_depth=0.34, volume_multiple=1.0),  # 20-day high
-)
+# The first listing starts a rally on this date. The others are spread evenly over the cycle.
+CYCLE_START_DATE = date(2026, 11, 2)
+CYCLE_OFFSET_PER_LISTING = 4
+CYCLE_SESSION_COUNT = 120
+RALLY_SESSION_COUNT = 100
+# These days set a 20-day high well above the 50-day mean, and a higher day follows each.
+BREAKOUT_CYCLE_DAYS = range(40, RALLY_SESSION_COUNT)
+
+# The shipped model rejects a breakout that is far above VWAP or follows a steep rise.
+RALLY_GAIN_PER_SESSION = 0.22
+TRADING_DEPTH_BOUNDS = (0.015, 0.36)
+HIGH_JITTER = 0.03
+OPENING_RANGE_END_DEPTH_BOUNDS = (0.2, 0.34)
+CLOSE_DEPTH_BOUNDS = (0.03, 0.2)
+# Below the next day's high, so that a script never changes a later day's setup.
+BREAKOUT_GAIN_BOUNDS = (0.022, 0.15)
+BREAKOUT_VOLUME_MULTIPLE = 9
+BREAKOUT_VOLUME_DECAY_MINUTES = 2
+BREAKOUT_FADE_MINUTES = 60
 
 SESSION_MINUTES = 390
-CLOSING_DRIFT_MINUTES = 16
-MIN_DEPTH = 0.015
-MAX_DEPTH = 0.19
-DEPTH_JITTER = 0.03
-MIN_BREAKOUT_GAIN = 0.022
-MAX_BREAKOUT_GAIN = 0.6
 MAX_WICK = 0.01
-MINUTE_STEP = 0.018
+MAX_OPENING_NOISE = 0.09
+MINUTE_STEP = 0.011
 MINUTE_DOLLAR_VOLUME = 400_000
+DAILY_VOLUME_MULTIPLES = (0.9, 1.0, 1.1, 2.4)
 # Volume and volatility are highest at the open, and rise again into the close.
 ACTIVITY = np.interp(np.arange(SESSION_MINUTES), [0, 15, 60, 330, 389], [5, 2.5, 1, 1, 2.5])
 
 
-@lru_cache(maxsize=256)
-def generate_session(symbol: str, session_date: date) -> SyntheticSession:
+def has_breakout_setup(symbol: str, session_date: date) -> bool:
+    return _get_cycle_day(symbol, session_date) in BREAKOUT_CYCLE_DAYS
+
+
+def generate_session(
+    symbol: str, session_date: date, breakout_index: int | None
+) -> SyntheticSession:
+    """The bar at `breakout_index` is the first to close above the opening range."""
     listing = LISTINGS[symbol]
-    symbol_seed = zlib.crc32(symbol.encode())
-    generator = np.random.default_rng([symbol_seed, session_date.toordinal()])
-    session_index = int(np.busday_count(REFERENCE_DATE, session_date))
-    day = CYCLE[(symbol_seed + session_index) % len(CYCLE)]
-    log_level = TREND_PER_SESSION * session_index + day.high_level * listing.volatility
-    peak_price = listing.price * float(np.exp(log_level))
-    max_wick = MAX_WICK * listing.volatility
-    volume_noise = generator.uniform(0.85, 1.15, SESSION_MINUTES)
-    typical_volumes = MINUTE_DOLLAR_VOLUME / listing.price * ACTIVITY
-    return SyntheticSession(
-        path=peak_price * np.exp(-_generate_depths(generator, day) * listing.volatility),
-        breakout_path=peak_price * np.exp(_generate_gains(generator) * listing.volatility),
-        upper_wicks=generator.uniform(0, max_wick, SESSION_MINUTES),
-        lower_wicks=generator.uniform(0, max_wick, SESSION_MINUTES),
-        volumes=typical_volumes * day.volume_multiple * volume_noise,
+    levels = _generate_levels(symbol, session_date)
+    previous_levels = _generate_levels(symbol, np.busday_offset(session_date, -1).item())
+    generator = _create_generator("minutes", symbol, session_date)
+    depths = _generate_depths(
+        generator, levels.high - previous_levels.close, levels.high - levels.close
     )
+    wicks = generator.uniform(0, MAX_WICK * listing.atr_to_price_ratio, (2, SESSION_MINUTES))
+    volumes = _generate_dollar_volumes(generator) / listing.price
+    if breakout_index is not None:
+        depths[breakout_index + 1 :] = _generate_breakout(generator, depths[breakout_index + 1 :])
+        decay = np.exp(-np.arange(SESSION_MINUTES - breakout_index) / BREAKOUT_VOLUME_DECAY_MINUTES)
+        volumes[breakout_index:] *= 1 + BREAKOUT_VOLUME_MULTIPLE * decay
+    path = listing.price * np.exp((levels.high - depths) * listing.atr_to_price_ratio)
+    return SyntheticSession(path, upper_wicks=wicks[0], lower_wicks=wicks[1], volumes=volumes)
 
 
-def _generate_depths(generator: np.random.Generator, day: CycleDay) -> FloatArray:
-    """A rise to the day's high within the opening range, a trading range, and a closing drift."""
-    steps = generator.normal(0, MINUTE_STEP, SESSION_MINUTES) * np.sqrt(ACTIVITY)
-    peak_minute = generator.integers(5, OPENING_RANGE_MINUTES - 2)
-    rise_steps, range_steps, drift_steps = np.split(steps, [peak_minute, -CLOSING_DRIFT_MINUTES])
-    open_jitter, close_jitter = generator.uniform(-DEPTH_JITTER, DEPTH_JITTER, 2)
-    open_depth = day.open_depth + open_jitter
-    # Most of the rise comes early, which keeps the day's VWAP near the high.
-    rise_trend = open_depth * np.linspace(1, 0, peak_minute + 1)[1:] ** 3
-    rise = np.abs(rise_trend + _build_bridge(rise_steps / 2, 0, 0))
-    trading_range = _reflect_between(np.cumsum(range_steps), MIN_DEPTH, MAX_DEPTH)
-    drift = _build_bridge(drift_steps, trading_range[-1], day.close_depth + close_jitter)
-    return np.concatenate([[open_depth], rise, trading_range, np.maximum(drift, MIN_DEPTH)])
+def _get_cycle_day(symbol: str, session_date: date) -> int:
+    offset = CYCLE_OFFSET_PER_LISTING * list(LISTINGS).index(symbol)
+    return (int(np.busday_count(CYCLE_START_DATE, session_date)) + offset) % CYCLE_SESSION_COUNT
 
 
-def _generate_gains(generator: np.random.Generator) -> FloatArray:
-    walk = np.cumsum(generator.normal(0, MINUTE_STEP, SESSION_MINUTES))
-    return _reflect_between(walk - walk[0], MIN_BREAKOUT_GAIN, MAX_BREAKOUT_GAIN)
+def _create_generator(stream_name: str, symbol: str, session_date: date) -> np.random.Generator:
+    return np.random.default_rng(zlib.crc32(f"{stream_name} {symbol} {session_date}".encode()))
+
+
+@lru_cache(maxsize=256)
+def _generate_levels(symbol: str, session_date: date) -> DailyLevels:
+    generator = _create_generator("levels", symbol, session_date)
+    amplitude = RALLY_GAIN_PER_SESSION * RALLY_SESSION_COUNT / 2
+    trend = np.interp(
+        _get_cycle_day(symbol, session_date),
+        [0, RALLY_SESSION_COUNT, CYCLE_SESSION_COUNT],
+        [-amplitude, amplitude, -amplitude],
+    )
+    high = float(trend) + generator.uniform(-HIGH_JITTER, HIGH_JITTER)
+    return DailyLevels(high, close=high - generator.uniform(*CLOSE_DEPTH_BOUNDS))
+
+
+def _generate_depths(
+    generator: np.random.Generator, previous_close_depth: float, close_depth: float
+) -> FloatArray:
+    """An opening range of one ATR, low first, then a random walk to the close."""
+    open_depth = max(previous_close_depth, TRADING_DEPTH_BOUNDS[0])
+    end_depth = generator.uniform(*OPENING_RANGE_END_DEPTH_BOUNDS)
+    turning_minutes = [0, 2, 4, int(generator.integers(6, 10)), OPENING_RANGE_MINUTES]
+    turning_depths = [open_depth, 1, end_depth, 0, end_depth]
+    noise = generator.uniform(0, MAX_OPENING_NOISE, OPENING_RANGE_MINUTES + 1)
+    noise[turning_minutes] = 0
+    opening_range = noise + np.interp(np.arange(len(noise)), turning_minutes, turning_depths)
+    steps = generator.normal(0, MINUTE_STEP * np.sqrt(ACTIVITY[OPENING_RANGE_MINUTES:]))
+    walk = _build_bridge(steps, end_depth, close_depth)
+    return np.concatenate([opening_range, _reflect_between(walk, *TRADING_DEPTH_BOUNDS)])
+
+
+def _generate_breakout(generator: np.random.Generator, unscripted_depths: FloatArray) -> FloatArray:
+    """Depths above the opening range, which fade to the unscripted close in the last hour."""
+    minute_count = len(unscripted_depths)
+    walk = np.cumsum(generator.normal(0, MINUTE_STEP, minute_count))
+    gains = _reflect_between(BREAKOUT_GAIN_BOUNDS[0] + walk - walk[0], *BREAKOUT_GAIN_BOUNDS)
+    fade_count = min(BREAKOUT_FADE_MINUTES, minute_count)
+    weights = np.pad(np.linspace(0, 1, fade_count) ** 3, (minute_count - fade_count, 0))
+    return weights * unscripted_depths - (1 - weights) * gains
+
+
+def _generate_dollar_volumes(generator: np.random.Generator) -> FloatArray:
+    daily_multiple = float(generator.choice(DAILY_VOLUME_MULTIPLES))
+    noise = generator.uniform(0.85, 1.15, SESSION_MINUTES)
+    return MINUTE_DOLLAR_VOLUME * daily_multiple * ACTIVITY * noise
 
 
 def _build_bridge(steps: FloatArray, start: float, end: float) -> FloatArray:
@@ -148,6 +189,7 @@ def _build_bridge(steps: FloatArray, start: float, end: float) -> FloatArray:
 
 
 def _reflect_between(walk: FloatArray, low: float, high: float) -> FloatArray:
+    """Values already between `low` and `high` are unchanged."""
     width = high - low
-    distance_from_high: FloatArray = np.abs(walk % (2 * width) - width)
+    distance_from_high: FloatArray = np.abs((walk - low) % (2 * width) - width)
     return high - distance_from_high

@@ -6,11 +6,11 @@ from pydantic import TypeAdapter
 
 from dev.market.session_source import SessionSource
 from dev.market.synthetic import (
-    SCRIPTABLE_SYMBOLS,
     SYNTHETIC_SYMBOLS,
     BreakoutScript,
     generate_daily_bar,
     generate_minute_bars,
+    list_setup_symbols,
 )
 from sayso.core.clock import get_new_york_date
 from sayso.market_data.types import Bar
@@ -36,16 +36,23 @@ class SyntheticSource(SessionSource):
     def get_daily_bar(self, symbol: str, session_date: date) -> Bar | None:
         if symbol not in SYNTHETIC_SYMBOLS:
             return None
-        return generate_daily_bar(symbol, session_date)
+        return generate_daily_bar(symbol, session_date, self._scripts)
 
-    def list_scripted_symbols(self, at: datetime) -> set[str]:
+    def list_remaining_symbols(self, at: datetime) -> list[str]:
+        """The stocks that have a setup on the day of `at` and have not broken out yet."""
         session_date = get_new_york_date(at)
-        return {script.symbol for script in self._scripts if script.session_date == session_date}
+        scripted_symbols = {
+            script.symbol for script in self._scripts if script.session_date == session_date
+        }
+        setup_symbols = list_setup_symbols(session_date)
+        return [symbol for symbol in setup_symbols if symbol not in scripted_symbols]
 
     def script_breakout(self, scan_at: datetime, avoided_symbols: Collection[str]) -> None:
-        """Use one of `avoided_symbols` only when every other symbol has broken out today."""
-        scripted_symbols = self.list_scripted_symbols(scan_at)
-        symbols = [symbol for symbol in SCRIPTABLE_SYMBOLS if symbol not in scripted_symbols]
-        symbol = min(symbols, key=lambda symbol: symbol in avoided_symbols)
+        """Script the least recently used symbol, and one of `avoided_symbols` as a last resort."""
+        script_indexes = {script.symbol: index for index, script in enumerate(self._scripts)}
+        symbol = min(
+            self.list_remaining_symbols(scan_at),
+            key=lambda symbol: (symbol in avoided_symbols, script_indexes.get(symbol, -1)),
+        )
         self._scripts.append(BreakoutScript(symbol, scan_at))
         self._scripts_path.write_bytes(SCRIPT_LIST.dump_json(self._scripts))

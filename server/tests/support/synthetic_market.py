@@ -17,12 +17,12 @@ from sayso.engine.context import REGULAR_OPEN
 
 
 @cache
-def build_synthetic_context(session_date, holidays=()):
+def build_synthetic_context(session_date, holidays=(), scripts=()):
     offsets = np.arange(-DAILY_HISTORY_SESSION_COUNT, 0)
     dates = np.busday_offset(session_date, offsets, holidays=list(holidays)).tolist()
     daily_bars, opening_bars = {}, {}
     for symbol in SYNTHETIC_SYMBOLS:
-        daily_bars[symbol] = [generate_daily_bar(symbol, day) for day in dates]
+        daily_bars[symbol] = [generate_daily_bar(symbol, day, scripts) for day in dates]
         opening_bars[symbol] = [
             bar
             for day in dates[-OPENING_HISTORY_SESSION_COUNT:]
