@@ -61,6 +61,12 @@ def test_sandbox_purchase_is_confirmed_by_the_sandbox_host(client, fake_stores, 
     assert submit_purchase(client, fake_stores, purchase).json()["currentPlan"] == "trader"
 
 
+def test_transaction_with_an_empty_account_token_is_accepted(client, fake_stores, purchase):
+    purchase.account_token = ""
+
+    assert submit_purchase(client, fake_stores, purchase).json()["currentPlan"] == "trader"
+
+
 def test_notification_grants_a_purchase_that_the_app_never_submitted(
     client, anonymous_client, fake_stores, purchase
 ):

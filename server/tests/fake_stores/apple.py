@@ -37,7 +37,7 @@ def sign_transaction(stores, subscription, **overrides):
         "environment": subscription.environment,
         "expiresDate": convert_to_milliseconds(subscription.expires_at),
     }
-    if subscription.account_token:
+    if subscription.account_token is not None:
         payload["appAccountToken"] = subscription.account_token
     return sign_payload(stores, payload | overrides)
 

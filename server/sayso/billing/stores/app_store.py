@@ -3,6 +3,7 @@
 import time
 import uuid
 from datetime import datetime
+from typing import Literal
 
 import jwt
 from appstoreserverlibrary.models.AutoRenewStatus import AutoRenewStatus
@@ -53,7 +54,8 @@ class Transaction(ResponseSchema):
     product_id: str
     raw_environment: str
     expires_date: datetime
-    app_account_token: uuid.UUID | None
+    # Empty or absent for a purchase made outside the app, such as an offer code.
+    app_account_token: uuid.UUID | Literal[""] | None
 
     @property
     def is_sandbox(self) -> bool:
@@ -124,7 +126,7 @@ class AppStoreClient:
             renewal_product_id=renewal.auto_renew_product_id if will_renew else None,
             status=STATUS_BY_APPLE_STATUS[item.status],
             expires_at=expires_at,
-            account_token=transaction.app_account_token,
+            account_token=transaction.app_account_token or None,
         )
 
     def _sign_api_token(self) -> str:
