@@ -3,16 +3,15 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_
 from sqlalchemy.orm import Session
 
-from sayso.core.database import match_any_id
 from sayso.core.trading_mode import TradingMode
 from sayso.event_log.models import LogEventKind
 from sayso.event_log.recording import record_events
 from sayso.signals.locking import lock_users
 from sayso.signals.log_events import build_signal_event
-from sayso.signals.models import IS_UNDECIDED, Signal, SignalState
+from sayso.signals.models import Signal, SignalState
 from sayso.signals.transitions import transition_signals
 from sayso.users.models import User
 
@@ -60,13 +59,3 @@ def withdraw_pending_signals(
 def expire_signal_if_overdue(session: Session, signal: Signal, now: datetime) -> bool:
     is_overdue = and_(Signal.id == signal.id, Signal.expires_at <= now)
     return withdraw_signals(session, is_overdue, TIMEOUT_REASON, now) == 1
-
-
-def expire_overdue_signals(session: Session, now: datetime, max_count: int) -> int:
-    overdue_ids = session.scalars(
-        select(Signal.id)
-        .where(IS_UNDECIDED, Signal.expires_at <= now)
-        .limit(max_count)
-        .with_for_update(key_share=True, skip_locked=True)
-    ).all()
-    return withdraw_signals(session, match_any_id(Signal.id, overdue_ids), TIMEOUT_REASON, now)

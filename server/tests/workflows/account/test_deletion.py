@@ -8,7 +8,7 @@ from sayso.auth.models import CodePurpose
 from sayso.billing.plans import Plan
 from sayso.models import metadata
 from sayso.seasons.activity import award_decision_xp
-from sayso.signals.withdrawal import expire_overdue_signals
+from sayso.signals.expiry import expire_overdue_signals
 from tests.factories.billing import change_plan
 from tests.factories.broker import create_connection
 from tests.factories.event_log import create_event
