@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
 from sayso.core.dependencies import CurrentTime, DatabaseSession
-from sayso.reports.day_summary.summary import DaySummary, build_day_summary
+from sayso.reports.day_summary.schemas import DaySummary
+from sayso.reports.day_summary.summary import build_day_summary
 from sayso.users.dependencies import CurrentUser
 
 router = APIRouter(tags=["seasons"])

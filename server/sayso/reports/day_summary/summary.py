@@ -1,33 +1,18 @@
-import datetime
+from datetime import datetime
 
-from pydantic import Field
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from sayso.core.clock import get_new_york_midnight
-from sayso.core.schemas import ResponseSchema
-from sayso.core.trading_mode import TradingMode
 from sayso.event_log.models import LogEvent, LogEventKind, LogEventType
+from sayso.reports.day_summary.schemas import DaySummary
 from sayso.seasons.calendar import get_season
 from sayso.seasons.daily_tasks import get_daily_progress
 from sayso.seasons.leaderboard import get_own_entry
-from sayso.seasons.schemas import LeaderboardEntry
 from sayso.users.models import User
 
 
-class DaySummary(ResponseSchema):
-    date: datetime.date = Field(description="The date in New York.")
-    mode: TradingMode
-    approved_count: int = Field(description="In `mode` only.")
-    skipped_count: int = Field(description="In `mode` only.")
-    completed_task_count: int
-    task_count: int
-    xp_earned: int
-    season_name: str
-    own_entry: LeaderboardEntry
-
-
-def build_day_summary(session: Session, user: User, now: datetime.datetime) -> DaySummary:
+def build_day_summary(session: Session, user: User, now: datetime) -> DaySummary:
     progress = get_daily_progress(session, user.id, now)
     season = get_season(now)
     approved_count, skipped_count = session.execute(
