@@ -123,5 +123,6 @@ export const deletionText = {
   },
   password: 'Password',
   confirm: 'Delete my account',
+  unconfirmedStops: (symbols: string[]) => disconnectText.unconfirmedStops(symbols, 'Alpaca'),
   deleted: 'Your account was deleted',
 };

@@ -38,7 +38,7 @@ export function useSignOut() {
 }
 
 /** onSuccess also runs when a 401 for the deleted account has already unmounted the caller. */
-export function useDeleteAccount(onSuccess: () => void) {
+export function useDeleteAccount(onSuccess: (result: Schemas['DeletionResult']) => void) {
   const api = useApi();
   return useMutation({
     mutationFn: (body: Schemas['AccountDeletionRequest']) =>

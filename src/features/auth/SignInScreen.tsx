@@ -13,6 +13,7 @@ const LOGO_SIZE = 32;
 
 export function SignInScreen() {
   const isSessionExpired = useSessionStore((state) => state.status === 'expired');
+  const warning = useSessionStore((state) => state.warning);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const illustrationTone = useTheme().isDark ? 'accent' : 'solid';
 
@@ -20,6 +21,7 @@ export function SignInScreen() {
     <Screen
       footer={
         <>
+          {warning !== null && <Banner tone="loss" icon="alert-triangle" message={warning} />}
           {isSessionExpired && <Banner icon="log-out" message={authText.sessionExpired} />}
           <Button label={authText.signIn} onPress={() => setIsSheetOpen(true)} />
           <Text variant="label" color="textSecondary" align="center" style={styles.riskNotice}>

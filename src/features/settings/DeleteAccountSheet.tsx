@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import type { Schemas } from '@/api/types';
 import { Banner, Button, ListGroup, ListRow, Sheet, showToast, TextField } from '@/components';
 import { currentPasswordSchema } from '@/features/auth/field-schemas';
 import { commonText } from '@/i18n/common';
@@ -15,8 +16,10 @@ const schema = z.object({ password: currentPasswordSchema });
 
 type Props = { onClose: () => void };
 
-function finishDeletion() {
-  useSessionStore.getState().endSession();
+function finishDeletion({ unconfirmedSymbols }: Schemas['DeletionResult']) {
+  const { endSession, endSessionWithWarning } = useSessionStore.getState();
+  if (unconfirmedSymbols.length === 0) endSession();
+  else endSessionWithWarning(deletionText.unconfirmedStops(unconfirmedSymbols));
   showToast({ kind: 'success', message: deletionText.deleted });
 }
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useSessionStore } from '@/stores/session-store';
 import { createUser } from '@test/factories/account';
 import { failWithNetworkError, respondWithError } from '@test/fake-api';
+import { renderApp } from '@test/render-app';
 import { renderScreen } from '@test/render-screen';
 import { pressButton } from '@test/screen-actions';
 
@@ -43,12 +44,25 @@ describe('deletion', () => {
   }
 
   it('ends the session once the server accepts the password', async () => {
-    const { api } = renderScreen(SettingsScreen, { routes: { 'POST /me/deletion': null } });
+    const { api } = renderScreen(SettingsScreen, {
+      routes: { 'POST /me/deletion': { unconfirmedSymbols: [] } },
+    });
 
     await submitPassword('correct horse');
 
     await waitFor(() => expect(getSessionStatus()).toBe('signedOut'));
     expect(api.getRequests('POST /me/deletion')[0]?.body).toEqual({ password: 'correct horse' });
+  });
+
+  it('names the positions without a confirmed stop on Sign-in', async () => {
+    renderApp({
+      launchUrl: 'sayso://settings',
+      routes: { 'POST /me/deletion': { unconfirmedSymbols: ['AAPL'] } },
+    });
+
+    await submitPassword('correct horse');
+
+    expect(await screen.findByText(/couldn’t confirm a stop for AAPL/)).toBeOnTheScreen();
   });
 
   it('keeps the session after a wrong password', async () => {
