@@ -85,6 +85,15 @@ test('signing out deletes the stored token', async () => {
   expect(await services.tokenStorage.readToken()).toBeNull();
 });
 
+test('signing out dismisses delivered notifications', async () => {
+  const { services } = renderApp();
+  await screen.findByRole('tab', { name: 'Today' });
+
+  await act(async () => useSessionStore.getState().endSession());
+
+  expect(services.push.dismissNotifications).toHaveBeenCalledTimes(1);
+});
+
 test('signing out erases the persisted cache', async () => {
   renderApp({ launchUrl: 'sayso://verify-email' });
   await screen.findByText('Email verified');

@@ -1,3 +1,4 @@
+import { useNotificationCleanup } from '@/features/notifications/use-notification-cleanup';
 import { usePushEvents } from '@/features/notifications/use-push-events';
 import { usePushRegistration } from '@/features/notifications/use-push-registration';
 import { usePurchaseSync } from '@/features/plans/use-purchase-sync';
@@ -13,6 +14,7 @@ export function SessionEffects() {
   useOrderToasts();
   usePushRegistration();
   usePushEvents();
+  useNotificationCleanup();
   usePurchaseSync();
   useOpenAppTask();
   return null;

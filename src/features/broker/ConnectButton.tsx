@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { TradingMode } from '@/api/types';
-import { Button } from '@/components';
+import { Button, ConfirmDialog } from '@/components';
 import { brokerText } from '@/i18n/broker';
 
 import type { LiveBlock } from './find-live-block';
-import { LiveConfirmationDialog } from './LiveConfirmationDialog';
 
 type Props = {
   mode: TradingMode;
@@ -43,7 +42,8 @@ export function ConnectButton({ mode, liveBlock, disabled, loading, onConnect }:
         loading={loading}
         onPress={mode === 'live' ? () => setIsConfirming(true) : onConnect}
       />
-      <LiveConfirmationDialog
+      <ConfirmDialog
+        {...brokerText.liveConfirmation}
         visible={isConfirming}
         onConfirm={confirmLiveMode}
         onCancel={() => setIsConfirming(false)}

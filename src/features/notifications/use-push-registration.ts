@@ -4,7 +4,6 @@ import { type ApiClient, unwrapResponse } from '@/api/client';
 import type { Push, PushRegistration } from '@/services/push';
 import { useServices } from '@/services/services-context';
 import { useConnectivityStore } from '@/stores/connectivity-store';
-import { useSessionStore } from '@/stores/session-store';
 
 import { type PushProblem, usePushStatusStore } from './push-status-store';
 
@@ -55,13 +54,4 @@ export function usePushRegistration(): void {
       unsubscribe();
     };
   }, [api, canRegister, push]);
-
-  // The next person to use this phone must not read the signed-out user's trades.
-  useEffect(
-    () =>
-      useSessionStore.subscribe(({ token }) => {
-        if (token === null) void push.dismissNotifications();
-      }),
-    [push],
-  );
 }

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Push } from '@/services/push';
 import { useConnectivityStore } from '@/stores/connectivity-store';
-import { useSessionStore } from '@/stores/session-store';
 import { advanceTime } from '@test/device-events';
 import { createUser } from '@test/factories/account';
 import { createIdlePush } from '@test/fake-push';
@@ -102,13 +101,4 @@ it('retries a failed registration after 15 seconds', async () => {
   await advanceTime(15_000);
 
   await waitFor(() => expect(getSentBodies()).toEqual([REGISTRATION]));
-});
-
-it('clears delivered notifications on sign-out', async () => {
-  const { push } = renderRegistration();
-  await advanceTime(0);
-
-  act(() => useSessionStore.getState().endSession());
-
-  expect(push.dismissNotifications).toHaveBeenCalled();
 });
