@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from sayso.core.dependencies import CurrentTime, DatabaseSession
+from sayso.core.dependencies import CurrentRuntime, CurrentTime, DatabaseSession
 from sayso.seasons.activity import record_activity
 from sayso.seasons.calendar import get_season
 from sayso.seasons.daily_tasks import DailyTaskKind, get_daily_progress
@@ -35,11 +35,13 @@ def report_activity(
 
 @router.get("/season")
 def get_season_overview(
-    user: CurrentUser, session: DatabaseSession, now: CurrentTime
+    user: CurrentUser, session: DatabaseSession, runtime: CurrentRuntime, now: CurrentTime
 ) -> SeasonOverview:
-    return build_season_overview(session, user, now)
+    return build_season_overview(session, runtime.redis, user, now)
 
 
 @router.get("/leaderboard")
-def get_leaderboard(user: CurrentUser, session: DatabaseSession, now: CurrentTime) -> Leaderboard:
-    return build_leaderboard(session, get_season(now).id, user)
+def get_leaderboard(
+    user: CurrentUser, session: DatabaseSession, runtime: CurrentRuntime, now: CurrentTime
+) -> Leaderboard:
+    return build_leaderboard(session, runtime.redis, get_season(now).id, user)

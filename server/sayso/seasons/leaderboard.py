@@ -1,9 +1,11 @@
-"""Ranks users by season XP. Of two equal scores, the one that was reached first ranks higher."""
+"""The top of a season's ranking, and one user's entry in it."""
 
-from sqlalchemy import func, select, tuple_
+from redis import Redis
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sayso.seasons.models import SeasonScore
+from sayso.seasons.ranking import compute_rank
 from sayso.seasons.rewards import find_highest_badge
 from sayso.seasons.schemas import Leaderboard, LeaderboardEntry
 from sayso.users.models import User
@@ -11,7 +13,7 @@ from sayso.users.models import User
 TOP_ENTRY_COUNT = 50
 
 
-def build_leaderboard(session: Session, season_id: str, user: User) -> Leaderboard:
+def build_leaderboard(session: Session, redis: Redis, season_id: str, user: User) -> Leaderboard:
     rows = session.execute(
         select(User.display_name, SeasonScore.xp)
         .join(User, User.id == SeasonScore.user_id)
@@ -22,27 +24,16 @@ def build_leaderboard(session: Session, season_id: str, user: User) -> Leaderboa
     return Leaderboard(
         season_id=season_id,
         entries=[build_entry(rank, name, xp) for rank, (name, xp) in enumerate(rows, start=1)],
-        own_entry=get_own_entry(session, season_id, user),
+        own_entry=get_own_entry(session, redis, season_id, user),
     )
 
 
-def get_own_entry(session: Session, season_id: str, user: User) -> LeaderboardEntry:
+def get_own_entry(session: Session, redis: Redis, season_id: str, user: User) -> LeaderboardEntry:
     """A user with no XP in the season ranks after everyone who has some."""
     score = session.get(SeasonScore, (user.id, season_id)) or SeasonScore(
         user_id=user.id, season_id=season_id, xp=0, attained_at=user.created_at
     )
-    return build_entry(count_scores_ahead(session, score) + 1, user.display_name, score.xp)
-
-
-def count_scores_ahead(session: Session, score: SeasonScore) -> int:
-    # Two counts in place of one OR: each is a single range of the ranking index.
-    season_count = select(func.count()).where(SeasonScore.season_id == score.season_id)
-    higher_count = season_count.where(SeasonScore.xp > score.xp).scalar_subquery()
-    earlier_count = season_count.where(
-        SeasonScore.xp == score.xp,
-        tuple_(SeasonScore.attained_at, SeasonScore.user_id) < (score.attained_at, score.user_id),
-    ).scalar_subquery()
-    return sum(session.execute(select(higher_count, earlier_count)).one())
+    return build_entry(compute_rank(session, redis, score), user.display_name, score.xp)
 
 
 def build_entry(rank: int, display_name: str, xp: int) -> LeaderboardEntry:

@@ -3,6 +3,7 @@
 from dataclasses import asdict
 from datetime import datetime
 
+from redis import Redis
 from sqlalchemy.orm import Session
 
 from sayso.seasons.calendar import get_season
@@ -12,9 +13,11 @@ from sayso.seasons.schemas import SeasonOverview, SeasonTier
 from sayso.users.models import User
 
 
-def build_season_overview(session: Session, user: User, now: datetime) -> SeasonOverview:
+def build_season_overview(
+    session: Session, redis: Redis, user: User, now: datetime
+) -> SeasonOverview:
     season = get_season(now)
-    own_entry = get_own_entry(session, season.id, user)
+    own_entry = get_own_entry(session, redis, season.id, user)
     unlocked_tiers = list_unlocked_tiers(own_entry.xp)
     return SeasonOverview(
         **asdict(season),

@@ -2,17 +2,17 @@
 
 import uuid
 from collections import defaultdict
-from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
 from functools import partial
-from typing import Any, TypeVar
+from typing import Any
 
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Integer, and_, cast, func, select
 from sqlalchemy.orm import Session
 
+from sayso.core.cache import read_through_cache
 from sayso.core.runtime import Runtime
 from sayso.engine import Setup
 from sayso.signals.models import CandidateOutcome, Signal, SignalState
@@ -23,8 +23,6 @@ MIN_SAMPLE_SIZE = 30
 
 ENGINE_RECORD_KEY = "engine_record"
 CACHE_LIFETIME = timedelta(hours=12)
-
-Value = TypeVar("Value")
 
 
 class DecisionGroup(StrEnum):
@@ -91,20 +89,11 @@ TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
 IS_FINAL = and_(CandidateOutcome.net_r.is_not(None), CandidateOutcome.next_bar_at.is_(None))
 
 
-def read_through_cache(
-    runtime: Runtime, key: str, adapter: TypeAdapter[Value], compute_value: Callable[[], Value]
-) -> Value:
-    if cached_json := runtime.redis.get(key):
-        return adapter.validate_json(cached_json)
-    value = compute_value()
-    # With nx, a slow reader cannot overwrite what refresh_engine_record stored meanwhile.
-    runtime.redis.set(key, adapter.dump_json(value), ex=CACHE_LIFETIME, nx=True)
-    return value
-
-
 def load_engine_record(runtime: Runtime, session: Session) -> EngineRecord:
     compute_record = partial(compute_engine_record, session)
-    return read_through_cache(runtime, ENGINE_RECORD_KEY, ENGINE_RECORD_ADAPTER, compute_record)
+    return read_through_cache(
+        runtime.redis, ENGINE_RECORD_KEY, ENGINE_RECORD_ADAPTER, compute_record, CACHE_LIFETIME
+    )
 
 
 def refresh_engine_record(runtime: Runtime) -> None:
@@ -135,7 +124,9 @@ def load_decision_totals(
     final_count = sum(totals.sample_size for totals in engine_record.totals_by_setup.values())
     key = f"decision_totals:{user_id}:{final_count}"
     compute_totals = partial(compute_decision_totals, session, user_id)
-    return read_through_cache(runtime, key, DECISION_TOTALS_ADAPTER, compute_totals)
+    return read_through_cache(
+        runtime.redis, key, DECISION_TOTALS_ADAPTER, compute_totals, CACHE_LIFETIME
+    )
 
 
 def compute_decision_totals(session: Session, user_id: uuid.UUID) -> DecisionTotals:

@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from redis import Redis
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
@@ -12,7 +13,7 @@ from sayso.seasons.leaderboard import get_own_entry
 from sayso.users.models import User
 
 
-def build_day_summary(session: Session, user: User, now: datetime) -> DaySummary:
+def build_day_summary(session: Session, redis: Redis, user: User, now: datetime) -> DaySummary:
     progress = get_daily_progress(session, user.id, now)
     season = get_season(now)
     approved_count, skipped_count = session.execute(
@@ -35,5 +36,5 @@ def build_day_summary(session: Session, user: User, now: datetime) -> DaySummary
         task_count=len(progress.tasks),
         xp_earned=progress.xp_earned,
         season_name=season.name,
-        own_entry=get_own_entry(session, season.id, user),
+        own_entry=get_own_entry(session, redis, season.id, user),
     )
