@@ -9,8 +9,8 @@ from functools import partial
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Integer, and_, cast, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, Integer, and_, cast, exists, func, or_, select
+from sqlalchemy.orm import Session, aliased
 
 from sayso.core.cache import read_through_cache
 from sayso.core.runtime import Runtime
@@ -130,17 +130,13 @@ def load_decision_totals(
 
 
 def compute_decision_totals(session: Session, user_id: uuid.UUID) -> DecisionTotals:
-    # Connecting withdraws sample signals and proposes them again; they must not count twice.
-    is_withdrawn_sample = and_(
-        Signal.connection_id.is_(None), Signal.reason.is_not(None), Signal.reason != TIMEOUT_REASON
-    )
     rows = session.execute(
         select(Signal.state, *TOTAL_COLUMNS)
         .join_from(Signal, CandidateOutcome, CandidateOutcome.candidate_id == Signal.candidate_id)
         .where(
             Signal.user_id == user_id,
             Signal.state != SignalState.PENDING,
-            ~is_withdrawn_sample,
+            ~match_superseded_signals(user_id),
             IS_FINAL,
         )
         .group_by(Signal.state)
@@ -149,3 +145,20 @@ def compute_decision_totals(session: Session, user_id: uuid.UUID) -> DecisionTot
     for state, *totals in rows:
         totals_by_group[DECISION_GROUP_BY_STATE[state]] += OutcomeTotals(*totals)
     return totals_by_group
+
+
+def match_superseded_signals(user_id: uuid.UUID) -> ColumnElement[bool]:
+    """Match the signals that connecting or a mode switch withdrew and proposed again."""
+    other_signal = aliased(Signal)
+    is_repeated = exists().where(
+        other_signal.user_id == user_id,
+        other_signal.trading_date == Signal.trading_date,
+        other_signal.candidate_id == Signal.candidate_id,
+        other_signal.connection_id != Signal.connection_id,
+    )
+    return and_(
+        Signal.state == SignalState.EXPIRED,
+        Signal.reason.is_not(None),
+        Signal.reason != TIMEOUT_REASON,
+        or_(Signal.connection_id.is_(None), is_repeated),
+    )

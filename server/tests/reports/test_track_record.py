@@ -88,6 +88,22 @@ def test_sample_signal_withdrawn_by_connecting_is_not_counted(client, session, u
     assert get_section(client, "decisions", "decision")["expired"]["record"]["sampleSize"] == 0
 
 
+def test_proposal_repeated_by_a_mode_switch_is_counted_once(
+    client, runtime, session, fake_broker, user, connection
+):
+    live_connection = create_connection(runtime, fake_broker, user, TradingMode.LIVE)
+    [candidate] = create_ended_candidates(session, [1])
+    create_signal(
+        session, user, connection, candidate=candidate, state=SignalState.EXPIRED, reason="Switched"
+    )
+    create_signal(session, user, live_connection, candidate=candidate, state=SignalState.FILLED)
+
+    decisions = get_section(client, "decisions", "decision")
+
+    sample_sizes = {name: entry["record"]["sampleSize"] for name, entry in decisions.items()}
+    assert sample_sizes == {"approved": 1, "skipped": 0, "expired": 0}
+
+
 def test_setup_with_29_results_has_no_rate(client, session):
     create_ended_candidates(session, [1] * 29, setup=Setup.GAP_UP)
 
