@@ -23,7 +23,7 @@ export function describeApproval(symbol: string, outcome: DecisionOutcome): Toas
   }
   if (outcome.state === 'approved') {
     const message = outcome.orderStatus === 'pending_submit' ? text.checking : text.sent;
-    return { message, detail: signalsText.buySymbol(outcome.qty, symbol) };
+    return { message, detail: outcome.reason ?? signalsText.buySymbol(outcome.qty, symbol) };
   }
   return describeOrderResult(symbol, outcome);
 }

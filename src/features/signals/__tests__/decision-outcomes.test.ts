@@ -53,6 +53,7 @@ test('an order with an unknown outcome is listed as being checked', async () => 
 });
 
 test.each([
+  ['approved', 'Reduced from 13 to 5 shares.'],
   ['expired', 'Price moved; proposal withdrawn.'],
   ['rejected', 'Insufficient buying power.'],
 ])('an approval that ends %s shows the reason', async (state, reason) => {
