@@ -33,10 +33,10 @@ def refresh_account(runtime: Runtime, session: Session, connection: BrokerConnec
     is_recent = now - connection.account_synced_at < MIN_REFRESH_INTERVAL
     if connection.status != ConnectionStatus.CONNECTED or (is_recent and connection.is_reachable):
         return
-    client = create_trading_client(runtime, connection, REFRESH_TIMEOUT_SECONDS)
     # Returns the database connection to the pool while the brokerage answers.
     session.commit()
     try:
+        client = create_trading_client(runtime, connection, REFRESH_TIMEOUT_SECONDS)
         state = fetch_account_state(client)
     except BrokerError as error:
         record_broker_error(session, connection, error, now)

@@ -11,9 +11,9 @@ from sayso.broker.errors import BrokerError
 from sayso.broker.models import BrokerConnection
 from sayso.broker.schemas import BrokerageAccount, BrokerageConnections, EquityHistory
 from sayso.broker.types import EquityPoint
+from sayso.core.clock import get_new_york_date
 from sayso.core.money import round_to_cents
 from sayso.core.runtime import Runtime
-from sayso.core.settings import Settings
 from sayso.market_data.cache import ReadThroughCache
 from sayso.users.models import User
 
@@ -29,8 +29,10 @@ EQUITY_HISTORY_CACHE = ReadThroughCache(
 )
 
 
-def build_account_view(connection: BrokerConnection) -> BrokerageAccount:
-    last_equity = connection.last_equity
+def build_account_view(connection: BrokerConnection, now: datetime) -> BrokerageAccount:
+    # The change in figures that were read on an earlier day is not today's.
+    is_from_today = get_new_york_date(connection.account_synced_at) == get_new_york_date(now)
+    last_equity = connection.last_equity if is_from_today else connection.equity
     today_pl = connection.equity - last_equity
     return BrokerageAccount(
         connection_id=connection.id,
@@ -47,21 +49,22 @@ def build_account_view(connection: BrokerConnection) -> BrokerageAccount:
     )
 
 
-def build_connections_view(
-    session: Session, settings: Settings, user: User
-) -> BrokerageConnections:
+def build_connections_view(runtime: Runtime, session: Session, user: User) -> BrokerageConnections:
+    now = runtime.clock.get_time()
     return BrokerageConnections(
         active_mode=user.active_mode,
-        connections=[build_account_view(row) for row in list_connections(session, user.id)],
+        connections=[build_account_view(row, now) for row in list_connections(session, user.id)],
         brokerage_name=BROKERAGE_NAME,
-        notice=settings.broker_connect_notice,
+        notice=runtime.settings.broker_connect_notice,
     )
 
 
 def load_equity_history(runtime: Runtime, connection: BrokerConnection) -> EquityHistory:
-    client = create_trading_client(runtime, connection, REFRESH_TIMEOUT_SECONDS)
     key = str(connection.id)
-    histories = EQUITY_HISTORY_CACHE.load_values(
-        runtime, [key], lambda _: {key: client.get_equity_history()}
-    )
+
+    def fetch_histories(_keys: list[str]) -> dict[str, list[EquityPoint]]:
+        client = create_trading_client(runtime, connection, REFRESH_TIMEOUT_SECONDS)
+        return {key: client.get_equity_history()}
+
+    histories = EQUITY_HISTORY_CACHE.load_values(runtime, [key], fetch_histories)
     return EquityHistory.model_validate({"points": histories.get(key, [])})

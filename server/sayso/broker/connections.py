@@ -5,6 +5,7 @@ import uuid
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 
+from cryptography.fernet import InvalidToken
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
@@ -13,6 +14,7 @@ from sayso.broker.client import BrokerClient
 from sayso.broker.encryption import decrypt_token
 from sayso.broker.errors import (
     BrokerError,
+    BrokerNotSentError,
     BrokerRateLimitedError,
     BrokerUnauthorizedError,
     BrokerUnavailableError,
@@ -57,6 +59,12 @@ def create_trading_client(
     if connection.encrypted_access_token is None:
         raise BrokerUnauthorizedError(f"Connection {connection.id} has no access token")
     settings = runtime.settings
+    try:
+        access_token = decrypt_token(settings, connection.encrypted_access_token)
+    except InvalidToken as error:
+        # An outage, not an expired link: restoring the key ends it without a reconnect.
+        message = f"TOKEN_ENCRYPTION_KEYS cannot decrypt the token of connection {connection.id}"
+        raise BrokerNotSentError(message) from error
     base_urls = {
         TradingMode.PAPER: settings.alpaca_paper_base_url,
         TradingMode.LIVE: settings.alpaca_live_base_url,
@@ -64,7 +72,7 @@ def create_trading_client(
     return AlpacaClient(
         runtime.http_client,
         base_urls[connection.mode],
-        decrypt_token(settings, connection.encrypted_access_token),
+        access_token,
         RequestBudget(runtime, connection.id),
         request_timeout_seconds=settings.alpaca_request_timeout_seconds,
         total_timeout_seconds=total_timeout_seconds,

@@ -49,7 +49,7 @@ def get_broker_connections(
     runtime: CurrentRuntime, session: DatabaseSession, user: CurrentUser
 ) -> BrokerageConnections:
     """Stored figures only; the brokerage is not called."""
-    return build_connections_view(session, runtime.settings, user)
+    return build_connections_view(runtime, session, user)
 
 
 @router.get("/broker/account", dependencies=[BROKERAGE_SLOT])
@@ -58,7 +58,7 @@ def get_broker_account(
 ) -> BrokerageAccount:
     """The active mode's account; its stored figures when the brokerage cannot be read."""
     refresh_account(runtime, session, connection)
-    return build_account_view(connection)
+    return build_account_view(connection, runtime.clock.get_time())
 
 
 @router.get("/broker/equity-history", dependencies=[BROKERAGE_SLOT])

@@ -25,15 +25,7 @@ class BrokerOrderStatus(StrEnum):
     REPLACED = "replaced"
 
 
-TERMINAL_STATUSES = frozenset(
-    {
-        BrokerOrderStatus.FILLED,
-        BrokerOrderStatus.CANCELED,
-        BrokerOrderStatus.EXPIRED,
-        BrokerOrderStatus.REJECTED,
-        BrokerOrderStatus.REPLACED,
-    }
-)
+OptionalText = Annotated[str, BeforeValidator(lambda text: text or "")]
 
 
 class BrokerRecord(BaseModel):
@@ -79,27 +71,18 @@ class BrokerOrder(BrokerRecord):
     id: str
     client_order_id: str
     status: str
-    # A multi-leg option order has no symbol, asset or side; a notional order has no qty.
-    symbol: str = ""
-    asset_id: str = ""
-    side: str = ""
-    type: str
-    order_class: str = ""
+    # Null or absent on a multi-leg option order; a notional order has no qty.
+    symbol: OptionalText = ""
+    asset_id: OptionalText = ""
+    side: OptionalText = ""
+    type: OptionalText = ""
     qty: Decimal | None = None
     filled_qty: Decimal = Decimal(0)
     filled_avg_price: Decimal | None = None
     stop_price: Decimal | None = None
-    submitted_at: datetime | None = None
     filled_at: datetime | None = None
-    expires_at: datetime | None = None
     replaced_by: str | None = None
-    replaces: str | None = None
     legs: Annotated[tuple["BrokerOrder", ...], BeforeValidator(lambda legs: legs or ())] = ()
-
-    @property
-    def is_terminal(self) -> bool:
-        """False for an unknown status, so that such an order stays under observation."""
-        return self.status in TERMINAL_STATUSES
 
     @property
     def stop_leg(self) -> "BrokerOrder | None":

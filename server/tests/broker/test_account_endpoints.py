@@ -90,3 +90,13 @@ def test_equity_history_survives_outage(client, clock, fake_broker, connection):
     fake_broker.add_fault("unreachable", count=None)
 
     assert len(client.get("/broker/equity-history").json()["points"]) == 13
+
+
+def test_stored_profit_of_an_earlier_day_is_not_shown_as_todays(client, session, connection, clock):
+    connection.equity += 500
+    session.commit()
+    clock.advance_time(days=1)
+
+    [account] = client.get("/broker/connections").json()["connections"]
+
+    assert account["todayPl"] == "0.00"

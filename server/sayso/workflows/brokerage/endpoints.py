@@ -35,7 +35,8 @@ def complete_broker_connection(
     session: DatabaseSession,
     user: CurrentUser,
 ) -> BrokerageAccount:
-    return build_account_view(complete_connection(runtime, session, user, request))
+    connection = complete_connection(runtime, session, user, request)
+    return build_account_view(connection, runtime.clock.get_time())
 
 
 @router.put("/broker/mode")
@@ -44,7 +45,7 @@ def set_broker_mode(
 ) -> BrokerageConnections:
     runtime.rate_limiter.enforce_limit("20/minute", "switch_mode", str(user.id))
     switch_mode(runtime, session, user, request)
-    return build_connections_view(session, runtime.settings, user)
+    return build_connections_view(runtime, session, user)
 
 
 @router.delete("/broker")
