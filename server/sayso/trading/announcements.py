@@ -1,5 +1,6 @@
 """Log events, socket events and pushes about a trade, added in the caller's transaction."""
 
+import uuid
 from datetime import datetime
 from decimal import Decimal
 
@@ -57,6 +58,13 @@ def log_order_event(
 def announce_position_update(session: Session, position: Position, now: datetime) -> None:
     payload = PositionUpdatePayload(position_id=position.id)
     add_socket_events(session, [SocketMessage(position.user_id, payload)], now)
+
+
+def add_signal_push(
+    session: Session, user_id: uuid.UUID, signal_id: uuid.UUID, title: str, body: str, now: datetime
+) -> None:
+    message = PushMessage(user_id, PushCategory.TRADE, PushType.SIGNAL, signal_id, title, body)
+    add_pushes(session, [message], now)
 
 
 def add_position_push(

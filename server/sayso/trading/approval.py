@@ -32,20 +32,23 @@ from sayso.market_data.calendar import get_market_status
 from sayso.market_data.prices import fetch_prices
 from sayso.signals.decisions import record_decision
 from sayso.signals.errors import QuantityTooLargeError, SignalAlreadyDecidedError
+from sayso.signals.log_events import format_share_count
 from sayso.signals.models import Signal, SignalState
 from sayso.signals.queries import get_user_signal
 from sayso.signals.withdrawal import expire_signal_if_overdue, withdraw_signal
 from sayso.trading import messages
+from sayso.trading.announcements import add_signal_push
 from sayso.trading.approval_rules import compute_max_quantity, find_withdrawal_reason
 from sayso.trading.entry_submission import submit_entry
 from sayso.trading.enums import OrderRole
-from sayso.trading.errors import InsufficientCashError, PriceUnavailableError
+from sayso.trading.errors import InsufficientCashError, OrderInProgressError, PriceUnavailableError
 from sayso.trading.exposure import load_exposures
 from sayso.trading.limits.blocks import BlockedError
 from sayso.trading.limits.checks import find_approval_block
 from sayso.trading.models import Order
 from sayso.trading.orders import add_order
-from sayso.trading.queries import find_entry_order, find_position_id
+from sayso.trading.queries import find_entry_order, find_position_id, sum_purchase_costs
+from sayso.trading.reconciliation.trade import CONFIRMATION_DELAY
 from sayso.trading.schemas import ApprovalOutcome, ApprovalRequest
 from sayso.users.models import User
 
@@ -119,7 +122,9 @@ def claim_signal(
 
     Return None if the signal was withdrawn, here or by another request.
     """
-    exposure = load_exposures(session, [connection.id], runtime.clock.get_time())[connection.id]
+    now = runtime.clock.get_time()
+    exposure = load_exposures(session, [connection.id], now)[connection.id]
+    recent_cost = sum_purchase_costs(session, connection.id, now - CONFIRMATION_DELAY)
     session.commit()
     price = refresh_account_and_fetch_price(runtime, session, connection, signal.symbol)
     market = get_market_status(runtime)
@@ -135,17 +140,31 @@ def claim_signal(
     qty = min(requested_qty, compute_max_quantity(signal, price, connection, exposure))
     if qty == 0:
         raise InsufficientCashError
+    # The reported cash can still include what a fill has just spent.
+    if qty > compute_max_quantity(signal, price, connection, exposure, recent_cost):
+        raise OrderInProgressError(messages.BALANCE_UPDATING)
     if now >= deadline:
         raise BrokerageBusyError
 
     if not record_decision(session, signal, SignalState.APPROVED, now, qty):
         return None
+    if qty < requested_qty:
+        announce_reduced_quantity(session, signal, requested_qty, now)
     stop_price = round_down_to_increment(signal.stop_price)
     entry = add_order(session, signal, OrderRole.ENTRY, qty, stop_price, now)
     entry.quoted_price = price
     connection.next_reconcile_at = now
     session.commit()
     return entry
+
+
+def announce_reduced_quantity(
+    session: Session, signal: Signal, requested_qty: int, now: datetime
+) -> None:
+    shares = format_share_count(signal.qty)
+    signal.reason = messages.QUANTITY_REDUCED.format(requested_qty=requested_qty, shares=shares)
+    title = f"Your {signal.symbol} order is for {shares}"
+    add_signal_push(session, signal.user_id, signal.id, title, signal.reason, now)
 
 
 def refresh_account_and_fetch_price(

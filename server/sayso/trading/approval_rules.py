@@ -23,11 +23,16 @@ def find_withdrawal_reason(
 
 
 def compute_max_quantity(
-    signal: Signal, price: Decimal, connection: BrokerConnection, exposure: Exposure
+    signal: Signal,
+    price: Decimal,
+    connection: BrokerConnection,
+    exposure: Exposure,
+    reserved_cash: Decimal = Decimal(0),
 ) -> int:
     """Return the most shares that the account allows now, which can be fewer than proposed."""
     # A market order can fill above its quote, and that must not borrow either.
-    buying_power = exposure.compute_buying_power(connection.buying_power / (1 + PRICE_TOLERANCE))
+    cash = (connection.buying_power - reserved_cash) / (1 + PRICE_TOLERANCE)
+    buying_power = exposure.compute_buying_power(cash)
     sized_qty = compute_quantity(
         # Ordinary drift in equity since the proposal does not change the quantity.
         equity=connection.equity * (1 + PRICE_TOLERANCE),

@@ -6,12 +6,15 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, or_, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, literal, select
 from sqlalchemy.orm import Session
 
+from sayso.broker.models import BrokerConnection
 from sayso.core.clock import get_new_york_date, get_new_york_midnight
-from sayso.trading.enums import OPEN_ORDER_STATUSES, OrderRole, PositionState
+from sayso.event_log.models import LogEvent, LogEventType
+from sayso.trading.enums import OPEN_ORDER_STATUSES, OrderRole
 from sayso.trading.models import Order, Position
+from sayso.trading.queries import IS_OPEN_POSITION
 
 ZERO = Decimal(0)
 
@@ -65,22 +68,27 @@ OPEN_ENTRIES_QUERY = select(
     Order.role == OrderRole.ENTRY,
     Order.status.in_(OPEN_ORDER_STATUSES),
 )
-POSITIONS_QUERY = (
-    select(
-        Position.connection_id,
-        Position.symbol,
-        Position.state,
-        (Position.qty * (Position.avg_entry - Position.stop_price)).label("risk"),
-        Position.realized_pl,
-    )
+OPEN_POSITIONS_QUERY = select(
+    Position.connection_id,
+    Position.symbol,
+    (Position.qty * (Position.avg_entry - Position.stop_price)).label("risk"),
+    literal(ZERO).label("cost"),
+).where(Position.connection_id == CONNECTION_IDS, IS_OPEN_POSITION)
+# One statement, so that a fill that is being recorded counts exactly once.
+SHARES_QUERY = OPEN_ENTRIES_QUERY.union_all(OPEN_POSITIONS_QUERY)
+# The log dates each part of an exit, whereas a position holds only its total.
+SALES_QUERY = (
+    select(BrokerConnection.id, LogEvent.realized_pl)
+    .join(LogEvent, LogEvent.connection_id == BrokerConnection.id)
     .where(
-        Position.connection_id == CONNECTION_IDS,
-        or_(
-            Position.state == PositionState.OPEN,
-            and_(Position.state == PositionState.CLOSED, Position.closed_at >= bindparam("since")),
-        ),
+        BrokerConnection.id == CONNECTION_IDS,
+        # Implied by the join, but the log's index starts with these two columns.
+        LogEvent.user_id == BrokerConnection.user_id,
+        LogEvent.mode == BrokerConnection.mode,
+        LogEvent.type == LogEventType.EXIT,
+        LogEvent.at >= bindparam("since"),
     )
-    .order_by(Position.closed_at)
+    .order_by(LogEvent.at, LogEvent.id)
 )
 
 
@@ -91,14 +99,9 @@ def load_exposures(
     midnight = get_new_york_midnight(get_new_york_date(now))
     parameters = {"connection_ids": list(connection_ids), "since": midnight}
     exposures = dict.fromkeys(connection_ids, NO_EXPOSURE)
-    for entry in session.execute(OPEN_ENTRIES_QUERY, parameters):
-        exposure = exposures[entry.connection_id]
-        exposures[entry.connection_id] = exposure.add_shares(entry.symbol, entry.risk, entry.cost)
-    for position in session.execute(POSITIONS_QUERY, parameters):
-        exposure = exposures[position.connection_id]
-        exposures[position.connection_id] = (
-            exposure.add_shares(position.symbol, position.risk)
-            if position.state is PositionState.OPEN
-            else exposure.add_realized_pl(position.realized_pl or ZERO)
-        )
+    for row in session.execute(SHARES_QUERY, parameters):
+        exposure = exposures[row.connection_id]
+        exposures[row.connection_id] = exposure.add_shares(row.symbol, row.risk, row.cost)
+    for connection_id, realized_pl in session.execute(SALES_QUERY, parameters):
+        exposures[connection_id] = exposures[connection_id].add_realized_pl(realized_pl or ZERO)
     return exposures

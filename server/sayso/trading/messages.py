@@ -8,6 +8,10 @@ from sayso.trading.models import Position
 PRICE_MOVED = "Price moved; proposal withdrawn."
 MARKET_CLOSED = "The market has closed; proposal withdrawn."
 SYMBOL_OCCUPIED = "You already hold or have an order for this stock; proposal withdrawn."
+BALANCE_UPDATING = "Your cash balance is still updating after your last buy. Try again in a moment."
+QUANTITY_REDUCED = (
+    "Reduced from {requested_qty:,} to {shares} to fit your account’s current balance."
+)
 
 ENTRY_NOT_SENT = "Your brokerage couldn’t be reached. Nothing was bought."
 ENTRY_NOT_FOUND = "Your brokerage has no record of the order. Nothing was placed."
@@ -46,7 +50,7 @@ ALERT_TEMPLATES = {
     ),
     PositionAlert.STOP_UNCONFIRMED: (
         "{symbol} may have no stop",
-        "Your brokerage hasn’t confirmed the {stop} stop on {symbol}. Sayso keeps checking.",
+        "Your brokerage hasn’t confirmed the {stop} stop on {symbol}. Check it there.",
     ),
     PositionAlert.STOP_LOWERED: (
         "Your {symbol} stop was lowered",
@@ -74,9 +78,10 @@ ALERT_TEMPLATES = {
         "Check your account, then choose Stop managing if they are gone.",
     ),
     PositionAlert.SPLIT_SUSPECTED: (
-        "{symbol} may have split",
-        "The {stop} stop may no longer fit {symbol}, so Sayso won’t sell it or place a stop by "
-        "itself. Check it at your brokerage, then close it or choose Stop managing.",
+        "{symbol} may have split or fallen sharply",
+        "Sayso can’t tell whether the {stop} stop still fits {symbol}, so it won’t sell or place "
+        "a new stop, and your shares may have none. Check your brokerage now, then close the "
+        "position or choose Stop managing.",
     ),
     PositionAlert.SPLIT_SHARES_REMAIN: (
         "You may still hold {symbol} with no stop",

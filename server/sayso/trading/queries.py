@@ -1,5 +1,6 @@
 import uuid
 from datetime import datetime
+from decimal import Decimal
 
 from sqlalchemy import func, or_, select, union
 from sqlalchemy.orm import Session
@@ -38,6 +39,14 @@ def find_entry_order(session: Session, signal_id: uuid.UUID) -> Order | None:
     return session.scalar(
         select(Order).where(Order.signal_id == signal_id, Order.role == OrderRole.ENTRY)
     )
+
+
+def sum_purchase_costs(session: Session, connection_id: uuid.UUID, since: datetime) -> Decimal:
+    """Return the cost of the entries that have had a fill later than `since`."""
+    statement = select(func.sum(Order.filled_qty * Order.filled_avg_price)).where(
+        Order.connection_id == connection_id, Order.role == OrderRole.ENTRY, Order.filled_at > since
+    )
+    return Decimal(session.scalar(statement) or 0)
 
 
 def find_position_id(session: Session, signal_id: uuid.UUID) -> uuid.UUID | None:

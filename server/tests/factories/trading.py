@@ -2,9 +2,11 @@ import uuid
 from decimal import Decimal
 
 from sayso.core.clock import get_new_york_date
+from sayso.event_log.models import LogEventKind
 from sayso.signals.models import SignalState
 from sayso.trading.enums import ExitReason, OrderRole, OrderStatus, PositionState, ProtectionState
 from sayso.trading.models import Order, Position
+from sayso.trading.reconciliation.fill_recording import Fill, log_fill
 from tests.factories.signals import create_signal
 from tests.support.clock import START_TIME
 
@@ -84,4 +86,9 @@ def create_closed_position(session, user, connection, realized_pl, **overrides):
         "exit_reason": ExitReason.CLOSED_BY_USER,
         "closed_at": START_TIME,
     }
-    return create_position(session, user, connection, **values | overrides)
+    position = create_position(session, user, connection, **values | overrides)
+    sale = Fill(10, position.exit_price, position.closed_at, f"fill:{position.id}")
+    summary = f"Sold 10 {position.symbol}"
+    log_fill(session, position, LogEventKind.SOLD, summary, "", sale, position.realized_pl)
+    session.commit()
+    return position

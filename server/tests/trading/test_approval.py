@@ -10,7 +10,7 @@ from sayso.core.errors import BrokerageBusyError
 from sayso.market_data.provider import MarketDataError
 from sayso.signals.decisions import skip_signal
 from sayso.signals.errors import SignalAlreadyDecidedError
-from sayso.trading.errors import InsufficientCashError, PriceUnavailableError
+from sayso.trading.errors import InsufficientCashError, OrderInProgressError, PriceUnavailableError
 from tests.trading.driver import EVENING
 
 
@@ -89,6 +89,43 @@ def test_quantity_falls_when_equity_has_fallen_since_the_proposal(
     fake_broker.transfer_cash(broker_account, -95_000)
 
     assert driver.approve_signal().qty == 5
+
+
+def test_lowered_quantity_is_explained(driver, fake_broker, broker_account):
+    fake_broker.transfer_cash(broker_account, -95_000)
+
+    outcome = driver.approve_signal()
+
+    assert outcome.reason == "Reduced from 10 to 5 shares to fit your account’s current balance."
+
+
+def test_lowered_quantity_is_pushed(driver, fake_broker, broker_account):
+    fake_broker.transfer_cash(broker_account, -95_000)
+
+    driver.approve_signal()
+
+    assert driver.list_push_titles() == ["Your NVDA order is for 5 shares"]
+
+
+def test_balance_that_lags_behind_a_fill_is_not_spent_twice(driver, fake_broker, broker_account):
+    leave_cash(fake_broker, broker_account, 1_500)
+    fake_broker.serve_stale_reads(fake_broker.take_snapshot(broker_account), "get_account")
+    driver.open_position(symbol="AMD")
+
+    with pytest.raises(OrderInProgressError):
+        driver.approve_signal()
+
+    assert driver.count_requests("writes") == 1
+
+
+def test_remaining_cash_can_be_spent_fifteen_seconds_after_a_fill(
+    driver, fake_broker, broker_account, clock
+):
+    leave_cash(fake_broker, broker_account, 2_100)
+    driver.open_position(symbol="AMD")
+    clock.advance_time(seconds=15)
+
+    assert driver.approve_signal().qty == 10
 
 
 def test_small_drift_in_equity_keeps_the_proposed_quantity(driver, fake_broker, broker_account):

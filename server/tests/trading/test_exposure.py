@@ -51,6 +51,16 @@ def test_realized_result_excludes_earlier_days(session, user, connection):
     assert load_exposure(session, connection).realized_pl_today == -30
 
 
+def test_partial_exit_counts_towards_the_days_result(
+    driver, position, fake_broker, session, connection
+):
+    fake_broker.switches.fills_orders = False
+    fake_broker.fill_order(position.stop_order_id, 4, 96)
+    driver.reconcile_once()
+
+    assert load_exposure(session, connection).realized_pl_today == -16
+
+
 def test_later_gain_does_not_raise_the_days_lowest_result(session, user, connection):
     earlier = START_TIME - timedelta(minutes=5)
     create_closed_position(session, user, connection, 200)
