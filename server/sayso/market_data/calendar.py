@@ -1,12 +1,14 @@
 """Market hours from the provider's calendar, holidays and half days included."""
 
+from calendar import SATURDAY
+from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from functools import lru_cache
 
 from pydantic import TypeAdapter
 
-from sayso.core.clock import get_new_york_date
+from sayso.core.clock import NEW_YORK, get_new_york_date
 from sayso.core.runtime import Runtime
 from sayso.market_data.alpaca import create_market_data_provider
 from sayso.market_data.cache import ReadThroughCache
@@ -17,12 +19,14 @@ from sayso.market_data.types import TradingDay
 SESSION_EDGE_DURATION = timedelta(minutes=15)
 # Long enough to contain two sessions around any holiday.
 SESSION_SEARCH_RANGE = timedelta(days=10)
+REGULAR_HOURS = (time(9, 30), time(16))
 
 CALENDAR_CACHE = ReadThroughCache(
     name="calendar",
     entry_adapter=TypeAdapter(tuple[datetime, list[TradingDay]]),
     max_age=timedelta(hours=12),
     source_error=MarketDataError,
+    retry_delay=timedelta(seconds=5),
 )
 
 
@@ -56,6 +60,31 @@ def get_market_status(runtime: Runtime) -> MarketStatus:
     now = runtime.clock.get_time()
     today = get_new_york_date(now)
     sessions = list_trading_sessions(runtime, today, today + SESSION_SEARCH_RANGE)
+    return _build_market_status(sessions, now)
+
+
+def estimate_market_status(runtime: Runtime) -> MarketStatus:
+    """Like `get_market_status`, but assume regular weekday hours if there is no calendar.
+
+    Only for protecting shares, which cannot wait for the provider. Nothing may buy on an estimate.
+    """
+    try:
+        return get_market_status(runtime)
+    except MarketDataError:
+        now = runtime.clock.get_time()
+        today = get_new_york_date(now)
+        dates = [today + timedelta(days=offset) for offset in range(SESSION_SEARCH_RANGE.days)]
+        sessions = [_build_regular_session(day) for day in dates if day.weekday() < SATURDAY]
+        return _build_market_status(sessions, now)
+
+
+def _build_regular_session(day: date) -> TradingDay:
+    times = [datetime.combine(day, local_time, NEW_YORK) for local_time in REGULAR_HOURS]
+    opens_at, closes_at = (at.astimezone(UTC) for at in times)
+    return TradingDay(day, opens_at, closes_at)
+
+
+def _build_market_status(sessions: Sequence[TradingDay], now: datetime) -> MarketStatus:
     future_sessions = [session for session in sessions if session.opens_at > now]
     if not future_sessions:
         raise MarketDataError

@@ -21,6 +21,8 @@ CORPORATE_ACTION_CACHE = ReadThroughCache(
     # Short, because the provider can publish a split after it has taken effect.
     max_age=timedelta(minutes=5),
     source_error=MarketDataError,
+    # Every reconciliation reads this cache, so a hung provider would occupy all of its workers.
+    retry_delay=timedelta(seconds=10),
 )
 
 

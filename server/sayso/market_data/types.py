@@ -6,10 +6,8 @@ from enum import StrEnum
 
 class Timeframe(StrEnum):
     ONE_MINUTE = "1Min"
-    FIVE_MINUTES = "5Min"
     FIFTEEN_MINUTES = "15Min"
     THIRTY_MINUTES = "30Min"
-    ONE_HOUR = "1Hour"
     ONE_DAY = "1Day"
 
 

@@ -34,8 +34,10 @@ def record_bar_closes(session: Session, closes: Mapping[str, Decimal], now: date
     if not closes:
         return
     close_table = build_price_table(closes)
-    session.execute(
-        update(Position)
+    # Waiting for a pass, which locks its positions in another order, could deadlock. A skipped
+    # position misses one close, which can only leave its trailing stop a little lower.
+    new_highs = (
+        select(Position.id, close_table.c.price)
         .where(
             IS_OPEN_POSITION,
             Position.symbol == close_table.c.symbol,
@@ -43,7 +45,13 @@ def record_bar_closes(session: Session, closes: Mapping[str, Decimal], now: date
             Position.highest_close < close_table.c.price,
             Position.last_price * MAX_CLOSE_TO_LAST_PRICE_RATIO > close_table.c.price,
         )
-        .values(highest_close=close_table.c.price)
+        .with_for_update(of=Position, key_share=True, skip_locked=True)
+        .cte("new_highs")
+    )
+    session.execute(
+        update(Position)
+        .where(Position.id == new_highs.c.id)
+        .values(highest_close=new_highs.c.price)
         .execution_options(synchronize_session=False)
     )
 

@@ -30,10 +30,12 @@ def split_holdings(book: AccountBook, split: Split) -> None:
 def split_stops(book: AccountBook, split: Split, outcome: SplitStopOutcome) -> None:
     for stop in book.account.find_orders(symbol=split.symbol, type="stop", is_open=True):
         entry = book.account.orders.get(stop.parent_id)
+        is_rescalable = book.switches.split_rescales_leg_of_open_entry or not (
+            entry and entry.is_open
+        )
         if outcome in ("canceled", "rejected"):
             book.end_order(stop, outcome)
-        # A leg keeps the quantity of its open entry, which is not rescaled either.
-        elif outcome != "unchanged" and not (entry and entry.is_open):
+        elif outcome != "unchanged" and is_rescalable:
             _rescale_stop(_reissue_order(book, stop) if outcome == "replaced" else stop, split)
 
 
@@ -58,6 +60,8 @@ def _reissue_order(book: AccountBook, order: Order) -> Order:
     book.account.orders[new_order.id] = new_order
     order.set_terminal_status("replaced", book.now)
     order.replaced_by = new_order.id
+    if entry := book.account.orders.get(order.parent_id):
+        entry.leg_id = new_order.id
     return new_order
 
 

@@ -19,6 +19,7 @@ class Switches(BaseModel):
         "attached"
     )
     leg_after_partial_cancel: Literal["canceled", "activated"] = "canceled"
+    split_rescales_leg_of_open_entry: bool = False
     open_list_includes_held_legs: bool = True
     open_list_includes_active_legs: bool = True
     client_id_lookup_includes_legs: bool = False

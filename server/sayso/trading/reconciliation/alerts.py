@@ -2,7 +2,8 @@
 
 from datetime import datetime, timedelta
 
-from sayso.broker.errors import RefusalReason
+from sayso.broker.errors import BrokerUnauthorizedError, RefusalReason
+from sayso.market_data.calendar import MarketStatus
 from sayso.trading.enums import OrderRole, PositionAlert
 from sayso.trading.models import Position
 from sayso.trading.reconciliation.actions import SetAlert
@@ -18,9 +19,16 @@ def decide_alert(observed: Observation) -> list[SetAlert]:
     return change_alert(observed.position, find_alert(observed))
 
 
-def decide_outage_alert(position: Position, now: datetime) -> list[SetAlert]:
-    """For a pass that could not read the brokerage."""
-    return change_alert(position, position.alert or find_overdue_alert(position, now))
+def decide_outage_alert(
+    position: Position, error: Exception, market: MarketStatus
+) -> list[SetAlert]:
+    """For a position whose pass failed with `error`."""
+    if isinstance(error, BrokerUnauthorizedError) and position.unprotected_since:
+        # No pass follows until the user reconnects, so this alert cannot wait.
+        return change_alert(position, PositionAlert.STOP_UNCONFIRMED)
+    close_alert = PositionAlert.SALE_DELAYED if is_close_overdue(position, market) else None
+    alert = position.alert or close_alert or find_overdue_alert(position, market.at)
+    return change_alert(position, alert)
 
 
 def change_alert(position: Position, alert: PositionAlert | None) -> list[SetAlert]:
@@ -53,7 +61,16 @@ def find_sale_obstacle(observed: Observation) -> PositionAlert | None:
         has_failed(order) and order.submitted_at >= requested_at
         for order in observed.trade.list_sells(OrderRole.MARKET_SELL)
     )
-    return PositionAlert.SALE_DELAYED if has_failed_sale or observed.is_trading_blocked else None
+    is_overdue = is_close_overdue(observed.position, observed.market)
+    is_delayed = has_failed_sale or is_overdue or observed.is_trading_blocked
+    return PositionAlert.SALE_DELAYED if is_delayed else None
+
+
+def is_close_overdue(position: Position, market: MarketStatus) -> bool:
+    """Covers a close whose stop cannot be cancelled, during which the shares stay protected."""
+    if position.close_requested_at is None or not market.is_open:
+        return False
+    return market.at - max(position.close_requested_at, market.opens_at) >= ALERT_DELAY
 
 
 def find_stop_obstacle(observed: Observation) -> PositionAlert | None:

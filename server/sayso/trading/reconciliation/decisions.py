@@ -213,14 +213,15 @@ def decide_raise(observed: Observation, stop: Order) -> list[Action]:
         return []
     if trade.stops[-1].refusal_reason is RefusalReason.REPLACE_UNSUPPORTED:
         # `decide_new_stop` submits the higher stop once this one has ended.
-        return [] if observed.has_outside_buy_order else cancel_orders([stop])
+        would_be_refused = observed.has_outside_buy_order or observed.is_trading_blocked
+        return [] if would_be_refused else cancel_orders([stop])
     if not requested_price and is_backing_off(trade, OrderRole.REPLACEMENT_STOP, observed.now):
         return []
     return [ReplaceStop(stop, new_price)]
 
 
 def drop_stop_change(observed: Observation) -> list[Action]:
-    if not observed.is_market_open:
+    if not observed.market.is_open:
         message = messages.STOP_CHANGE_MARKET_CLOSED
     elif observed.bid_price is None:
         message = messages.STOP_CHANGE_NO_PRICE

@@ -4,12 +4,11 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 
 from sayso.broker.types import BrokerFill, BrokerPosition
+from sayso.market_data.calendar import MarketStatus
 from sayso.market_data.types import Split
 from sayso.trading.models import Position
 from sayso.trading.reconciliation.holdings import count_available_shares, count_held_shares
-from sayso.trading.reconciliation.outside_sales import (
-    count_recently_sold_shares,
-)
+from sayso.trading.reconciliation.outside_sales import count_recently_sold_shares
 from sayso.trading.reconciliation.splits import SplitEvidence
 from sayso.trading.reconciliation.trade import CONFIRMATION_DELAY, Trade
 from sayso.trading.reconciliation.trailing import list_stop_price_options
@@ -21,11 +20,11 @@ class Observation:
 
     trade: Trade
     position: Position
-    now: datetime
-    is_market_open: bool
+    market: MarketStatus
     # The account's whole holding, which includes shares that the user bought elsewhere.
     holding: BrokerPosition | None
     has_outside_buy_order: bool = False
+    # Read only when a working stop may have to be cancelled.
     is_trading_blocked: bool = False
     announced_splits: Sequence[Split] = ()
     # A split that the position does not reflect.
@@ -35,6 +34,10 @@ class Observation:
     can_trail: bool = False
     # A fresh quote, read only when the stop is to be raised.
     bid_price: Decimal | None = None
+
+    @property
+    def now(self) -> datetime:
+        return self.market.at
 
     @property
     def held_qty(self) -> int:
@@ -58,12 +61,12 @@ class Observation:
 
     @property
     def is_close_due(self) -> bool:
-        return self.position.close_requested_at is not None and self.is_market_open
+        return self.position.close_requested_at is not None and self.market.is_open
 
     @property
     def highest_allowed_stop_price(self) -> Decimal | None:
         """A stop is raised only while the market is open, and only to below a fresh quote."""
-        if not self.is_market_open or self.bid_price is None:
+        if not self.market.is_open or self.bid_price is None:
             return None
         options = list_stop_price_options(self.position, self.can_trail)
         return max((price for price in options if price < self.bid_price), default=None)

@@ -6,11 +6,12 @@ from datetime import timedelta
 from decimal import Decimal
 
 from sayso.broker.client import BrokerClient
-from sayso.broker.errors import BrokerUnavailableError
+from sayso.broker.errors import BrokerError, BrokerUnauthorizedError, BrokerUnknownOutcomeError
 from sayso.broker.types import BrokerFill, BrokerOrder
 from sayso.core.runtime import Runtime
 from sayso.market_data.calendar import MarketStatus
 from sayso.market_data.provider import MarketDataError
+from sayso.trading.enums import OrderRole
 from sayso.trading.quotes import fetch_bid_prices
 from sayso.trading.reconciliation.observation import Observation
 from sayso.trading.reconciliation.outside_sales import list_outside_fills
@@ -33,10 +34,7 @@ def observe_positions(
     can_trail: bool,
 ) -> dict[Trade, Observation]:
     observations = build_observations(account, market, can_trail)
-    is_close_starting = any(
-        observed.is_close_due and observed.trade.working_stop for observed in observations
-    )
-    is_trading_blocked = is_close_starting and not client.get_account().can_trade
+    is_trading_blocked = any(map(may_cancel_stop, observations)) and read_trading_block(client)
     bid_prices = read_bid_prices(runtime, observations)
     fills = read_fills(client, observations)
     return {
@@ -57,8 +55,7 @@ def build_observations(
         Observation(
             trade=reading.trade,
             position=position,
-            now=market.at,
-            is_market_open=market.is_open,
+            market=market,
             holding=reading.holding,
             has_outside_buy_order=any(
                 is_outside_buy(order, reading.trade, position.symbol)
@@ -81,6 +78,22 @@ def is_outside_buy(order: BrokerOrder, trade: Trade, symbol: str) -> bool:
     )
 
 
+def may_cancel_stop(observed: Observation) -> bool:
+    """A close cancels the working stop, and so does a raise if a leg cannot be replaced."""
+    stop = observed.trade.working_stop
+    if stop is None:
+        return False
+    return observed.is_close_due or (stop.role is OrderRole.ATTACHED_STOP and needs_quote(observed))
+
+
+def read_trading_block(client: BrokerClient) -> bool:
+    try:
+        return not client.get_account().can_trade
+    except BrokerUnknownOutcomeError:
+        # A fault of this endpoint alone must not keep the user from selling.
+        return False
+
+
 def read_bid_prices(runtime: Runtime, observations: Sequence[Observation]) -> dict[str, Decimal]:
     symbols = [observed.position.symbol for observed in observations if needs_quote(observed)]
     try:
@@ -96,7 +109,7 @@ def needs_quote(observed: Observation) -> bool:
         current_price < price < position.last_price
         for price in list_stop_price_options(position, observed.can_trail)
     )
-    return observed.is_market_open and may_raise
+    return observed.market.is_open and may_raise
 
 
 def read_fills(client: BrokerClient, observations: Sequence[Observation]) -> Sequence[BrokerFill]:
@@ -107,11 +120,12 @@ def read_fills(client: BrokerClient, observations: Sequence[Observation]) -> Seq
     ]
     try:
         return client.list_fills(min(opening_times) - FILL_SEARCH_MARGIN) if opening_times else []
-    except BrokerUnavailableError:
-        if any(
+    except BrokerError as error:
+        can_wait = any(
             observed.is_within(observed.position.unprotected_since, MAX_FILL_LIST_WAIT)
             for observed in observations
-        ):
+        )
+        if can_wait or isinstance(error, BrokerUnauthorizedError):
             raise
         return []
 

@@ -7,9 +7,8 @@ from sqlalchemy.orm import Session
 
 from sayso.broker.types import BrokerOrder, BrokerOrderStatus
 from sayso.market_data.calendar import MarketStatus
-from sayso.notifications.models import PushCategory, PushType
-from sayso.notifications.outbox import PushMessage, add_pushes
 from sayso.trading import messages
+from sayso.trading.announcements import add_signal_push
 from sayso.trading.enums import ExitReason, OrderRole, OrderStatus
 from sayso.trading.models import Order
 from sayso.trading.orders import (
@@ -169,7 +168,4 @@ def record_unfilled_entry(session: Session, entry: Order, now: datetime) -> None
         reason = messages.ENTRY_TIMED_OUT if entry.cancel_requested_at else messages.ENTRY_CANCELED
     if reject_signal(session, entry, reason, now):
         title = f"{entry.symbol} wasn’t bought"
-        push = PushMessage(
-            entry.user_id, PushCategory.TRADE, PushType.SIGNAL, entry.signal_id, title, reason
-        )
-        add_pushes(session, [push], now)
+        add_signal_push(session, entry.user_id, entry.signal_id, title, reason, now)

@@ -10,6 +10,7 @@ from sayso.core.runtime import Runtime
 from sayso.market_data.corporate_actions import get_corporate_actions
 from sayso.market_data.types import CorporateActions
 from sayso.trading.models import Order
+from sayso.trading.reconciliation.failures import attribute_failure
 from sayso.trading.reconciliation.holdings import count_held_shares, find_holding
 from sayso.trading.reconciliation.trade import Trade, is_working_stop
 
@@ -66,7 +67,8 @@ def read_account(runtime: Runtime, client: BrokerClient, trades: Sequence[Trade]
         # An open entry's leg is inactive, and its fill must not be recorded before the entry's.
         orders = [order for order in trade.sells if order.is_tracked and not trade.entry.is_open]
         trusted_orders = listed_orders if is_consistent else {}
-        sells = [read_sell(client, order, trusted_orders) for order in orders]
+        with attribute_failure(trade):
+            sells = [read_sell(client, order, trusted_orders) for order in orders]
         readings.append(TradeReading(trade, sells, holding, corporate_actions))
     return AccountReading(holdings, open_orders, readings)
 

@@ -18,7 +18,14 @@ from sayso.trading.reconciliation.trade import Trade
 
 
 def record_split(session: Session, position: Position, split: Split, now: datetime) -> None:
-    rescale_position(position, split)
+    rescale_shares(position, split)
+    record_stop_split(session, position, split, now)
+
+
+def record_stop_split(session: Session, position: Position, split: Split, now: datetime) -> None:
+    """Record `split` on a position whose shares are already in post-split units."""
+    position.split_adjusted_through = split.ex_date
+    rescale_stop(position, split)
     # These were based on the old prices.
     position.target_stop_price = None
     position.alert = None
@@ -40,21 +47,23 @@ def record_split(session: Session, position: Position, split: Split, now: dateti
         release_position(session, position, now)
 
 
-def rescale_position(position: Position, split: Split) -> None:
-    position.split_adjusted_through = split.ex_date
+def rescale_shares(position: Position, split: Split) -> None:
     position.qty = compute_split_qty(position.qty, split)
     position.sold_qty = compute_split_qty(position.sold_qty, split)
     position.sold_elsewhere_qty = compute_split_qty(position.sold_elsewhere_qty, split)
-    stop_price = position.stop_price * split.old_rate / split.new_rate
-    position.stop_price = round_down_to_increment(stop_price)
     position.avg_entry /= split.ratio
-    position.initial_stop_price /= split.ratio
     position.highest_close /= split.ratio
     position.last_price /= split.ratio
-    if position.previous_stop_price:
-        position.previous_stop_price /= split.ratio
     if position.exit_price:
         position.exit_price /= split.ratio
+
+
+def rescale_stop(position: Position, split: Split) -> None:
+    stop_price = position.stop_price * split.old_rate / split.new_rate
+    position.stop_price = round_down_to_increment(stop_price)
+    position.initial_stop_price /= split.ratio
+    if position.previous_stop_price:
+        position.previous_stop_price /= split.ratio
 
 
 def mark_obsolete_stops(trade: Trade, position: Position) -> None:

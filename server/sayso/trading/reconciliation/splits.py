@@ -1,15 +1,18 @@
 """Tells a split from a price move. Pure functions."""
 
+from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 from enum import Enum, auto
+from fractions import Fraction
+from itertools import accumulate
 
 from sayso.broker.types import BrokerOrder, BrokerPosition
 from sayso.core.clock import get_new_york_date
 from sayso.market_data.calendar import MarketStatus
 from sayso.market_data.types import CorporateActions, Split
 from sayso.trading.enums import PositionAlert
-from sayso.trading.models import Position
+from sayso.trading.models import Order, Position
 
 # Just below that of a 5-for-4 split, and just above that of a 1-for-2 split.
 MIN_FORWARD_RATIO = Decimal("1.24")
@@ -20,26 +23,46 @@ RATIO_TOLERANCE = Decimal("0.05")
 
 
 class SplitEvidence(Enum):
-    # Announced, or visible in the brokerage's cost basis.
+    # Announced and visible in the price, or visible in a holding whose total cost has not grown.
     STRONG = auto()
-    # Only the price suggests it, so it can also be a real fall.
-    PRICE_ONLY = auto()
+    # A real fall would look the same, so the stop has to stay.
+    WEAK = auto()
 
 
-def find_unapplied_split(
-    position: Position, corporate_actions: CorporateActions, market: MarketStatus
-) -> Split | None:
-    splits = [
+def list_unrecorded_splits(
+    position: Position, corporate_actions: CorporateActions, until_date: date
+) -> list[Split]:
+    """Return the announced splits oldest first, each combined with those before it."""
+    splits = {
         split
         for split in corporate_actions.splits
-        if position.split_adjusted_through < split.ex_date <= market.session.date
-    ]
-    return min(splits, key=lambda split: split.ex_date, default=None)
+        if position.split_adjusted_through < split.ex_date <= until_date
+    }
+    # A split on the day of the entry normally preceded it, so it is combined with no later one.
+    held_splits = {split for split in splits if was_held_through(position, split, until_date)}
+    sorted_splits = sorted(held_splits or splits, key=lambda split: (split.ex_date, split.ratio))
+    return list(accumulate(sorted_splits, combine_splits))
 
 
-def is_split_in_holding(position: Position, split: Split, holding: BrokerPosition) -> bool:
-    distance_to_adjusted = abs(holding.avg_entry_price - position.avg_entry / split.ratio)
-    return distance_to_adjusted < abs(holding.avg_entry_price - position.avg_entry)
+def combine_splits(first: Split, second: Split) -> Split:
+    ratio = Fraction(first.new_rate * second.new_rate) / Fraction(first.old_rate * second.old_rate)
+    old_rate, new_rate = Decimal(ratio.denominator), Decimal(ratio.numerator)
+    return Split(second.symbol, second.ex_date, old_rate, new_rate)
+
+
+def find_split_in_holding(
+    position: Position, splits: Sequence[Split], holding: BrokerPosition
+) -> Split | None:
+    """Return the one of `splits` that best explains the cost basis; the latest in a tie."""
+
+    def compute_distance(split: Split | None) -> Decimal:
+        return abs(holding.avg_entry_price - position.avg_entry / (split.ratio if split else 1))
+
+    return min([*reversed(splits), None], key=compute_distance)
+
+
+def is_split_in_price(position: Position, split: Split, price: Decimal) -> bool:
+    return abs(price - position.last_price / split.ratio) < abs(price - position.last_price)
 
 
 def is_split_in_sale(position: Position, split: Split, sale: BrokerOrder) -> bool:
@@ -47,6 +70,15 @@ def is_split_in_sale(position: Position, split: Split, sale: BrokerOrder) -> boo
     sold_on = get_new_york_date(sale.filled_at or position.opened_at)
     has_split_qty = sale.filled_qty == compute_split_qty(position.qty, split)
     return has_split_qty and was_held_through(position, split, sold_on)
+
+
+def find_split_before_fill(
+    entry: Order, position: Position, corporate_actions: CorporateActions
+) -> Split | None:
+    """Return a split between `entry`'s submission and its fill, which only its stop predates."""
+    filled_on = get_new_york_date(entry.filled_at or entry.submitted_at)
+    splits = list_unrecorded_splits(position, corporate_actions, filled_on)
+    return splits[-1] if splits and was_held_through(position, splits[-1], filled_on) else None
 
 
 def compute_split_qty(qty: int, split: Split) -> int:
@@ -62,19 +94,22 @@ def find_split_evidence(
 ) -> SplitEvidence | None:
     if holding is None:
         return None
-    split = find_unapplied_split(position, corporate_actions, market)
-    if split and was_held_through(position, split, get_new_york_date(market.at)):
+    today = get_new_york_date(market.at)
+    price = holding.current_price or position.last_price
+    splits = list_unrecorded_splits(position, corporate_actions, today)
+    if splits and was_held_through(position, splits[-1], today):
+        # An announced split can be postponed.
+        is_visible = is_split_in_price(position, splits[-1], price)
+        return SplitEvidence.STRONG if is_visible else SplitEvidence.WEAK
+    is_rescaled = is_cost_basis_rescaled(position, holding)
+    if is_rescaled and not has_added_cost(position, holding):
         return SplitEvidence.STRONG
-    if is_cost_basis_rescaled(position, holding):
-        return SplitEvidence.STRONG
-    price = holding.current_price
-    if not price or price > position.stop_price:
+    if price > position.stop_price:
         return None
     is_overnight = position.last_price_at < market.opens_at
     is_split_like = is_overnight and is_common_split_ratio(position.last_price / price)
-    if is_split_like or position.alert is PositionAlert.SPLIT_SUSPECTED:
-        return SplitEvidence.PRICE_ONLY
-    return None
+    was_suspected = position.alert is PositionAlert.SPLIT_SUSPECTED
+    return SplitEvidence.WEAK if is_rescaled or is_split_like or was_suspected else None
 
 
 def was_held_through(position: Position, split: Split, until_date: date) -> bool:
@@ -88,6 +123,12 @@ def is_cost_basis_rescaled(position: Position, holding: BrokerPosition) -> bool:
     if ratio >= MIN_FORWARD_RATIO:
         return holding.qty > position.qty
     return ratio <= MAX_REVERSE_RATIO and holding.qty < position.qty
+
+
+def has_added_cost(position: Position, holding: BrokerPosition) -> bool:
+    """Cheaper shares from elsewhere also lower the average price, but they add to the cost."""
+    max_cost = position.qty * position.avg_entry * (1 + RATIO_TOLERANCE)
+    return holding.qty > position.qty and holding.qty * holding.avg_entry_price > max_cost
 
 
 def is_common_split_ratio(ratio: Decimal) -> bool:

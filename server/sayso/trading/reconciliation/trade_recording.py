@@ -17,22 +17,25 @@ from sayso.trading.reconciliation.protection_recording import (
     update_protection_state,
 )
 from sayso.trading.reconciliation.reading import TradeReading
-from sayso.trading.reconciliation.split_recording import mark_obsolete_stops, record_split
+from sayso.trading.reconciliation.split_recording import (
+    mark_obsolete_stops,
+    record_split,
+    record_stop_split,
+)
 from sayso.trading.reconciliation.splits import (
+    find_split_before_fill,
     find_split_evidence,
-    find_unapplied_split,
+    find_split_in_holding,
     is_cost_basis_rescaled,
-    is_split_in_holding,
     is_split_in_sale,
+    list_unrecorded_splits,
 )
 
 
 def record_trade_reading(session: Session, reading: TradeReading, market: MarketStatus) -> None:
     trade, position = reading.trade, reading.trade.open_position
     # Fills after a split are in post-split shares, so the split is recorded before them.
-    split = find_split_to_record(position, reading, market) if position else None
-    if position and split:
-        record_split(session, position, split, market.at)
+    split = record_announced_split(session, position, reading, market) if position else None
     for order_reading in reading.sells:
         record_order_reading(session, trade, order_reading, market)
     if position is None:
@@ -59,18 +62,30 @@ def record_position_state(
     update_protection_state(session, trade, market.at)
 
 
+def record_announced_split(
+    session: Session, position: Position, reading: TradeReading, market: MarketStatus
+) -> Split | None:
+    split = find_split_before_fill(reading.trade.entry, position, reading.corporate_actions)
+    # Another quantity means that part of the entry filled before the split.
+    if split and count_held_shares(reading.holding) == position.qty:
+        record_stop_split(session, position, split, market.at)
+    elif split := find_split_to_record(position, reading, market):
+        record_split(session, position, split, market.at)
+    return split
+
+
 def find_split_to_record(
     position: Position, reading: TradeReading, market: MarketStatus
 ) -> Split | None:
     """An announced split is recorded only once the brokerage has applied it too."""
-    split = find_unapplied_split(position, reading.corporate_actions, market)
-    if split is None:
-        return None
+    splits = list_unrecorded_splits(position, reading.corporate_actions, market.session.date)
     if reading.holding:
-        return split if is_split_in_holding(position, split, reading.holding) else None
+        return find_split_in_holding(position, splits, reading.holding)
     reports = [report for sell in reading.sells for report in (sell.report, *sell.replacements)]
-    is_applied = any(report and is_split_in_sale(position, split, report) for report in reports)
-    return split if is_applied else None
+    for split in reversed(splits):
+        if any(report and is_split_in_sale(position, split, report) for report in reports):
+            return split
+    return None
 
 
 def record_holding(

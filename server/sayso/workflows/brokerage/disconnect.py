@@ -1,5 +1,6 @@
 """Disconnecting, which succeeds whatever state the brokerage is in."""
 
+import time
 from contextlib import ExitStack
 from datetime import datetime
 
@@ -29,6 +30,8 @@ from sayso.users.models import User
 logger = structlog.get_logger()
 
 RECONCILIATION_TIMEOUT_SECONDS = 3
+# Enough to cancel an order, submit the stop that follows it and confirm that stop.
+MAX_RECONCILIATION_PASSES = 3
 LOCK_TIMEOUT_SECONDS = 0.5
 
 
@@ -39,7 +42,7 @@ def disconnect_brokerage(runtime: Runtime, user: User, mode: TradingMode) -> Dis
     if connection is None:
         return DisconnectResult(token_revoked=False, open_position_count=0, unconfirmed_symbols=[])
     started_at = runtime.clock.get_time()
-    _attempt_reconciliation(runtime, connection)
+    _attempt_reconciliation(runtime, connection, started_at)
     with ExitStack() as stack:
         try:
             session = stack.enter_context(
@@ -49,9 +52,10 @@ def disconnect_brokerage(runtime: Runtime, user: User, mode: TradingMode) -> Dis
             # The holder is waiting for a hung brokerage, which must not block a disconnect.
             session = stack.enter_context(runtime.session_factory.begin())
         now = runtime.clock.get_time()
+        # Comes first: without the lock, an approval can commit until its signal is withdrawn.
+        revoke_connection(session, connection, now)
         open_position_count = count_open_positions(session, connection, now)
         unconfirmed_symbols = list_unconfirmed_symbols(session, connection.id, started_at)
-        revoke_connection(session, connection, now)
     return DisconnectResult(
         token_revoked=_attempt_token_revocation(runtime, connection.encrypted_access_token or ""),
         open_position_count=open_position_count,
@@ -106,14 +110,25 @@ def revoke_connection(session: Session, connection: BrokerConnection, now: datet
     record_event(session, event)
 
 
-def _attempt_reconciliation(runtime: Runtime, connection: BrokerConnection) -> None:
-    # A queued close would make this pass cancel the stop, with no later pass to send the sell.
+def _attempt_reconciliation(
+    runtime: Runtime, connection: BrokerConnection, started_at: datetime
+) -> None:
+    """Settle the orders in flight. A close or trailing could cancel a stop, so neither starts."""
     with runtime.session_factory.begin() as session:
         clear_position_intents(session, connection.id)
-    try:
-        reconcile_connection(runtime, connection.id, RECONCILIATION_TIMEOUT_SECONDS)
-    except Exception:
-        logger.exception("final_reconciliation_failed", connection_id=str(connection.id))
+    deadline = time.monotonic() + RECONCILIATION_TIMEOUT_SECONDS
+    for _ in range(MAX_RECONCILIATION_PASSES):
+        try:
+            reconcile_connection(
+                runtime, connection.id, monotonic_deadline=deadline, allows_trailing=False
+            )
+        except Exception:
+            logger.exception("final_reconciliation_failed", connection_id=str(connection.id))
+            return
+        with runtime.session_factory() as session:
+            is_settled = not list_unconfirmed_symbols(session, connection.id, started_at)
+        if is_settled or time.monotonic() >= deadline:
+            return
 
 
 def _attempt_token_revocation(runtime: Runtime, encrypted_token: str) -> bool:

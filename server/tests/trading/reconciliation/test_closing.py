@@ -245,3 +245,35 @@ def test_rest_of_a_sell_that_the_brokerage_cancelled_is_sold_again(driver, posit
     driver.run_worker(seconds=30)
 
     assert driver.list_market_sell_quantities() == [10, 6]
+
+
+@pytest.mark.parametrize("operation", ["cancel_order", "brokerage"])
+def test_close_that_cannot_start_alerts_the_user_once(driver, position, fake_broker, operation):
+    fake_broker.add_fault("error", operation, count=None)
+
+    driver.request_close()
+    driver.run_worker(seconds=130)
+
+    assert driver.list_push_titles("protection") == ["NVDA hasn’t been sold yet"]
+
+
+def test_close_that_waited_for_the_open_raises_no_alert(driver, position, clock):
+    clock.set_time(EVENING)
+
+    driver.request_close()
+    driver.run_worker(hours=16)
+
+    assert driver.list_push_titles("protection") == []
+
+
+def test_token_that_expires_between_the_cancel_and_the_sell_names_the_position(
+    driver, position, fake_broker, broker_account
+):
+    driver.request_close()
+    driver.reconcile_once()
+    fake_broker.revoke_tokens(broker_account)
+
+    driver.run_worker(minutes=5)
+
+    expected = ["NVDA may have no stop", "Reconnect your brokerage"]
+    assert driver.list_push_titles("protection") == expected

@@ -1,6 +1,7 @@
 import pytest
 
 from sayso.billing.plans import Plan
+from sayso.workflows.brokerage.disconnect import revoke_connection
 from tests.factories.billing import grant_plan
 from tests.factories.broker import create_connection
 from tests.trading.driver import AccountDriver
@@ -101,3 +102,38 @@ def test_another_account_never_acts_on_a_disconnected_position(
     other.run_worker(minutes=2)
 
     assert (other.list_broker_orders(), driver.get_position().qty) == ([], 10)
+
+
+def test_disconnect_cancels_no_stop_in_order_to_trail_it(
+    driver, fake_broker, client, session, user
+):
+    grant_plan(session, user, Plan.TRADER_PRO)
+    driver.open_position()
+    fake_broker.switches.supports_leg_replacement = False
+    driver.close_bar(106)
+
+    disconnect_paper_account(client)
+
+    assert driver.list_active_stops() == [(10, 96)]
+
+
+def test_disconnect_finishes_replacing_a_held_leg(driver, fake_broker, client, clock):
+    fake_broker.switches.stop_leg = "held"
+    driver.open_position()
+    clock.advance_time(seconds=15)
+
+    result = disconnect_paper_account(client)
+
+    assert (driver.list_active_stops(), result["unconfirmedSymbols"]) == ([(10, 96)], [])
+
+
+def test_approval_that_is_overtaken_by_a_disconnect_buys_nothing(driver, fake_broker, runtime):
+    def disconnect_without_the_lock():
+        with runtime.session_factory.begin() as session:
+            revoke_connection(session, driver.get_connection(), runtime.clock.get_time())
+
+    fake_broker.call_before("get_account", disconnect_without_the_lock)
+
+    outcome = driver.approve_signal()
+
+    assert (outcome.state, driver.count_requests("writes")) == ("expired", 0)

@@ -3,6 +3,7 @@ from decimal import Decimal
 
 import pytest
 
+from sayso.market_data.types import Split
 from tests.trading.driver import NEXT_OPEN
 
 STOP_OUTCOMES = ["unchanged", "adjusted", "replaced", "canceled", "rejected"]
@@ -69,7 +70,7 @@ def test_unannounced_split_alerts_the_user_and_sells_nothing(driver, fake_broker
     driver.run_worker(minutes=2)
 
     assert driver.get_held_qty() == 30
-    assert driver.list_push_titles("protection") == ["NVDA may have split"]
+    assert driver.list_push_titles("protection") == ["NVDA may have split or fallen sharply"]
 
 
 @pytest.mark.parametrize("is_announced", [True, False])
@@ -127,6 +128,64 @@ def test_user_can_close_a_position_with_a_suspected_split(driver, fake_broker, c
     driver.run_worker(seconds=2)
 
     assert driver.get_position().state == "closed"
+
+
+def test_splits_that_cancel_out_leave_a_stop(driver, fake_broker):
+    fake_broker.apply_split("NVDA", old_rate=5, new_rate=1, stop_outcome="canceled")
+    fake_broker.apply_split("NVDA", new_rate=5)
+
+    driver.run_worker(minutes=1)
+
+    assert (driver.list_active_stops(), driver.get_position().alert) == ([(10, 96)], None)
+
+
+def test_overnight_fall_by_half_is_sold_by_the_stop(driver, fake_broker):
+    fake_broker.set_price("NVDA", 50)
+
+    driver.run_worker(minutes=2)
+
+    assert driver.list_events("sold") == [("Sold 10 NVDA at $50.00", "Stop triggered")]
+
+
+def test_overnight_fall_by_half_without_a_stop_alerts_the_user(driver, fake_broker):
+    driver.end_stop()
+    fake_broker.set_price("NVDA", 50)
+
+    driver.reconcile_once()
+
+    assert driver.list_push_titles("protection") == ["NVDA may have split or fallen sharply"]
+
+
+def test_users_purchase_after_a_fall_is_not_mistaken_for_a_split(
+    driver, fake_broker, broker_account
+):
+    fake_broker.set_price("NVDA", 50)
+    fake_broker.add_position(broker_account, "NVDA", 10)
+
+    driver.reconcile_once()
+
+    assert driver.list_active_stops() == [(10, 96)]
+
+
+def test_lost_stop_is_restored_beside_transferred_shares_with_a_low_cost_basis(
+    driver, fake_broker, broker_account
+):
+    fake_broker.add_position(broker_account, "NVDA", 50, price=20)
+    driver.end_stop()
+
+    driver.run_worker(seconds=20)
+
+    assert driver.list_active_stops() == [(10, 96)]
+
+
+def test_fall_on_the_date_of_a_postponed_split_keeps_the_stop(driver, fake_broker):
+    split = Split("NVDA", NEXT_OPEN.date(), Decimal(1), Decimal(10))
+    fake_broker.state.market.announced_splits.append(split)
+    fake_broker.set_price("NVDA", 90)
+
+    driver.reconcile_once()
+
+    assert driver.list_active_stops() == [(10, 96)]
 
 
 def test_overnight_fall_unlike_any_split_is_sold(driver, fake_broker):

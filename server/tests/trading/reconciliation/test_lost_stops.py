@@ -157,3 +157,12 @@ def test_user_is_alerted_when_an_outage_keeps_a_stop_from_being_restored(
     driver.run_worker(minutes=3)
 
     assert driver.list_push_titles("protection") == ["NVDA may have no stop"]
+
+
+def test_stop_in_an_unknown_status_is_reported_and_not_duplicated(driver, position):
+    driver.get_open_stop().status = "status_added_later"
+
+    driver.run_worker(seconds=130)
+
+    assert driver.list_push_titles("protection") == ["NVDA may have no stop"]
+    assert driver.count_requests("writes") == 1

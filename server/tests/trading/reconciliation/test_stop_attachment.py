@@ -1,4 +1,8 @@
+from datetime import timedelta
+
 import pytest
+
+from tests.trading.driver import NEXT_OPEN
 
 
 def test_leg_omitted_from_the_response_is_found_by_a_nested_read(driver, fake_broker):
@@ -100,3 +104,21 @@ def test_position_is_sold_when_the_stop_for_a_held_leg_is_rejected(driver, fake_
     driver.run_worker(seconds=20)
 
     assert driver.list_events("sold") == [("Sold 10 NVDA at $100.00", "Stop failed to attach")]
+
+
+@pytest.mark.parametrize("stop_outcome", ["adjusted", "replaced"])
+@pytest.mark.parametrize(("new_rate", "stop_price"), [("2", 48), ("0.5", 192)])
+def test_entry_that_fills_after_a_split_gets_a_stop_for_its_own_quantity(
+    driver, fake_broker, clock, stop_outcome, new_rate, stop_price
+):
+    fake_broker.switches.split_rescales_leg_of_open_entry = True
+    fake_broker.switches.fills_orders = False
+    driver.approve_signal()
+    clock.set_time(NEXT_OPEN - timedelta(hours=5))
+    fake_broker.apply_split("NVDA", new_rate=new_rate, stop_outcome=stop_outcome)
+    fake_broker.switches.fills_orders = True
+    clock.set_time(NEXT_OPEN)
+
+    driver.run_worker(minutes=1)
+
+    assert driver.list_active_stops() == [(10, stop_price)]

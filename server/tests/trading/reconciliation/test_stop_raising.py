@@ -2,8 +2,11 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
+from sqlalchemy import text
 
 from sayso.billing.plans import Plan
+from sayso.trading.models import Position
+from sayso.trading.price_events import record_bar_closes
 from tests.factories.billing import grant_plan
 from tests.trading.driver import EVENING
 
@@ -233,3 +236,25 @@ def test_lapsed_plan_ends_trailing_and_keeps_the_last_stop(driver, position, ses
     trail_to_close(driver, "110")
 
     assert driver.list_active_stops() == [(10, 101)]
+
+
+def test_suspended_account_keeps_a_leg_that_cannot_be_replaced(
+    driver, position, fake_broker, broker_account
+):
+    fake_broker.switches.supports_leg_replacement = False
+    broker_account.is_trading_blocked = True
+
+    driver.request_stop_raise("98")
+    driver.run_worker(seconds=5)
+
+    assert driver.list_active_stops() == [(10, 96)]
+
+
+def test_bar_closes_do_not_wait_for_a_position_that_a_pass_has_locked(runtime, position, clock):
+    with runtime.session_factory() as pass_session, runtime.session_factory() as scan_session:
+        pass_session.get(Position, position.id, with_for_update=True)
+        scan_session.execute(text("SET LOCAL lock_timeout = '200ms'"))
+
+        record_bar_closes(scan_session, {"NVDA": Decimal(105)}, clock.get_time())
+
+        assert scan_session.get(Position, position.id).highest_close == 100
