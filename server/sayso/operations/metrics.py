@@ -10,7 +10,7 @@ from sayso.core.runtime import Runtime
 from sayso.market_data.calendar import get_market_status
 from sayso.notifications.models import OutboxMail, OutboxPush, OutboxRow, OutboxSocketEvent
 from sayso.scanning.queries import find_last_minute_with_data
-from sayso.trading.queries import count_unprotected_positions
+from sayso.trading.queries import count_unprotected_positions, find_oldest_stop_confirmation
 
 OUTBOX_MODEL_BY_CHANNEL: dict[str, type[OutboxRow]] = {
     "socket": OutboxSocketEvent,
@@ -30,6 +30,15 @@ def measure_scan_lag_seconds(runtime: Runtime) -> float:
     return (market.at - last_scan_time).total_seconds()
 
 
+def measure_reconciliation_lag_seconds(runtime: Runtime) -> float:
+    market = get_market_status(runtime)
+    with runtime.session_factory() as session:
+        confirmed_at = find_oldest_stop_confirmation(session)
+    if confirmed_at is None or not market.is_open:
+        return 0
+    return (market.at - max(confirmed_at, market.opens_at)).total_seconds()
+
+
 def measure_outbox_age_seconds(runtime: Runtime, model: type[OutboxRow]) -> float:
     with runtime.session_factory() as session:
         created_at = session.scalar(select(model.created_at).order_by(model.id).limit(1))
@@ -47,6 +56,11 @@ def create_metrics_registry(runtime: Runtime) -> CollectorRegistry:
 
     scan_lag = create_gauge("scan_lag_seconds", "Age of the last scan with data; 0 while closed.")
     scan_lag.set_function(partial(measure_scan_lag_seconds, runtime))
+
+    reconciliation_lag = create_gauge(
+        "reconciliation_lag_seconds", "Age of the oldest stop confirmation; 0 while closed."
+    )
+    reconciliation_lag.set_function(partial(measure_reconciliation_lag_seconds, runtime))
 
     outbox_age = create_gauge("outbox_age_seconds", "Age of the oldest message.", ["channel"])
     for channel, model in OUTBOX_MODEL_BY_CHANNEL.items():

@@ -90,3 +90,16 @@ def count_unprotected_positions(session: Session) -> int:
         )
     )
     return session.execute(statement).scalar_one()
+
+
+def find_oldest_stop_confirmation(session: Session) -> datetime | None:
+    """Only the stops that reconciliation is meant to confirm at each pass are considered."""
+    return session.scalar(
+        select(func.min(Position.stop_confirmed_at))
+        .join_from(Position, BrokerConnection)
+        .where(
+            IS_OPEN_POSITION,
+            Position.protection_state == ProtectionState.PROTECTED,
+            BrokerConnection.status == ConnectionStatus.CONNECTED,
+        )
+    )

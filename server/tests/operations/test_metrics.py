@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from sayso.broker.models import ConnectionStatus
 from sayso.notifications.outbox import SocketMessage, add_socket_events
 from sayso.notifications.socket_events import AccountUpdatePayload
 from sayso.operations.metrics import create_metrics_registry
@@ -33,6 +34,20 @@ def test_scan_lag_is_zero_while_market_is_closed(clock, read_metric):
     clock.advance_time(hours=8)
 
     assert read_metric("sayso_scan_lag_seconds") == 0
+
+
+def test_reconciliation_lag_is_age_of_oldest_confirmation(session, user, connection, read_metric):
+    create_position(session, user, connection, symbol="AMD")
+    create_position(session, user, connection, stop_confirmed_at=START_TIME - timedelta(minutes=2))
+
+    assert read_metric("sayso_reconciliation_lag_seconds") == 120
+
+
+def test_disconnected_account_causes_no_reconciliation_lag(session, user, connection, read_metric):
+    connection.status = ConnectionStatus.REVOKED
+    create_position(session, user, connection, stop_confirmed_at=START_TIME - timedelta(minutes=2))
+
+    assert read_metric("sayso_reconciliation_lag_seconds") == 0
 
 
 def test_outbox_age_is_age_of_oldest_message(session, user, clock, read_metric):
