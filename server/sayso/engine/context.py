@@ -23,7 +23,7 @@ from sayso.engine.bars import (
     build_bar_matrix,
     build_session_bars,
 )
-from sayso.engine.quality import drop_invalid_bars, is_split_sized_gap
+from sayso.engine.quality import drop_daily_spikes, drop_invalid_bars, is_split_sized_gap
 
 DAILY_HISTORY_SESSION_COUNT = 50
 OPENING_HISTORY_SESSION_COUNT = 10
@@ -68,7 +68,7 @@ def compute_opening_volume(minutes: BarMatrix) -> FloatArray:
 def compute_daily_context(daily: BarMatrix, opening_volumes: FloatArray) -> DailyContext:
     """Both inputs have one column per session, and end with the previous session."""
     daily = daily.map_arrays(lambda array: _take_last_columns(array, DAILY_HISTORY_SESSION_COUNT))
-    daily = _drop_bars_before_split(drop_invalid_bars(daily))
+    daily = _drop_bars_before_split(drop_daily_spikes(drop_invalid_bars(daily)))
     opening_volumes = _take_last_columns(opening_volumes, OPENING_HISTORY_SESSION_COUNT)
     recent_closes = daily.close[:, -PULLBACK_SESSION_COUNT - 1 :]
     atr = _compute_atr(daily)

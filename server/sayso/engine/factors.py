@@ -39,11 +39,12 @@ FACTOR_LABELS: dict[str, tuple[str, Callable[[float], str]]] = {
 }
 
 # A contribution is relative to the average breakout, so "2% above its 50-day average" can count
-# against. These prefixes (when raising, when lowering) say why. They rely on the monotone
-# constraints that training puts on these inputs.
+# against. These prefixes (when raising, when lowering) say why. They rely on the direction of
+# each input's effect, which a test checks on the shipped model.
 FACTOR_PREFIXES = {
     "trend_atr": ("strong trend: ", "weak trend: "),
     "three_day_change_atr": ("not overheated: ", "already "),
+    "vwap_distance_atr": ("not stretched: ", "stretched: "),
 }
 
 

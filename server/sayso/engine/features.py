@@ -2,8 +2,14 @@
 
 import numpy as np
 
-from sayso.engine.arrays import compute_percent_change, divide_or_nan, get_previous_present
+from sayso.engine.arrays import (
+    compute_percent_change,
+    count_in_window,
+    divide_or_nan,
+    get_previous_present,
+)
 from sayso.engine.bars import FloatArray, IntArray
+from sayso.engine.quality import STABILITY_WINDOW_MINUTES, find_price_spikes
 from sayso.engine.setups import SetupAnalysis
 from sayso.engine.universe import MARKET_SYMBOL
 
@@ -90,4 +96,6 @@ def _compute_market_features(analysis: SetupAnalysis, columns: IntArray) -> Feat
     row = context.symbols.index(MARKET_SYMBOL)
     close = analysis.valid_bars.close[row : row + 1]
     price = np.where(np.isnan(close), get_previous_present(close), close)[0, columns]
+    is_spike = find_price_spikes(close, context.atr[row : row + 1])
+    price[count_in_window(is_spike, STABILITY_WINDOW_MINUTES)[0, columns] > 0] = np.nan
     return {name: compute_percent_change(price, values[row]) for name, values in references.items()}

@@ -7,7 +7,7 @@ from enum import StrEnum
 
 import numpy as np
 
-from sayso.engine.bars import ONE_MINUTE, BarLike, FloatArray
+from sayso.engine.bars import ONE_MINUTE, BarLike, BoolArray, FloatArray
 
 # The session of the proposal counts as the first.
 HOLDING_SESSION_COUNT = 5
@@ -51,6 +51,11 @@ def compute_net_r(fill_price: float, exit_price: float, stop_distance: float) ->
     return (exit_price - fill_price - costs) / stop_distance
 
 
+def has_usable_prices(*prices: FloatArray | float) -> BoolArray:
+    """False for a bar with a missing, infinite or non-positive price, which nothing can fill at."""
+    return np.asarray(np.all([np.isfinite(price) & (price > 0) for price in prices], axis=0))
+
+
 def find_stop_fill(
     open_prices: FloatArray, low_prices: FloatArray, stop_price: float
 ) -> tuple[int, float] | None:
@@ -73,7 +78,12 @@ def advance_trade(
         return progress
     first_start = plan.proposed_at.replace(second=0, microsecond=0) + APPROVAL_DELAY
     last_start = min(now, plan.fifth_close_at) - ONE_MINUTE
-    held_bars = [bar for bar in bars if first_start <= bar.starts_at <= last_start]
+    held_bars = [
+        bar
+        for bar in bars
+        if first_start <= bar.starts_at <= last_start
+        and has_usable_prices(float(bar.open), float(bar.low), float(bar.close))
+    ]
     if held_bars:
         fill_price = progress.fill_price or float(held_bars[0].open)
         progress = TradeProgress(fill_price, last_price=float(held_bars[-1].close))

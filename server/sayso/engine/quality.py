@@ -7,6 +7,7 @@ from sayso.engine.bars import BarMatrix, BoolArray, FloatArray
 
 # The smallest common split, 4 for 3, changes the price by a factor of 1.33.
 MAX_OVERNIGHT_PRICE_FACTOR = 1.3
+MAX_DAILY_WICK_FACTOR = 1.5
 # Ten times the usual first 15 minutes is about a whole day's volume in one bar.
 MAX_BAR_TO_OPENING_VOLUME_RATIO = 10
 MAX_MINUTE_MOVE_ATR = 0.6
@@ -28,6 +29,13 @@ def drop_invalid_bars(bars: BarMatrix, max_volume: FloatArray | float = np.inf) 
         & (bars.volume < max_volume)
     )
     return bars.map_arrays(lambda array: np.where(is_valid, array, np.nan))
+
+
+def drop_daily_spikes(daily: BarMatrix) -> BarMatrix:
+    """Mark as missing each day whose high or low is a bad print, which would inflate the ATR."""
+    has_high_spike = daily.high > np.maximum(daily.open, daily.close) * MAX_DAILY_WICK_FACTOR
+    has_low_spike = daily.low < np.minimum(daily.open, daily.close) / MAX_DAILY_WICK_FACTOR
+    return daily.map_arrays(lambda array: np.where(has_high_spike | has_low_spike, np.nan, array))
 
 
 def is_split_sized_gap(open_price: FloatArray, previous_close: FloatArray) -> BoolArray:

@@ -57,8 +57,7 @@ def download_bars(
 
 def train_model(
     data_directory: Annotated[
-        list[Path],
-        typer.Option(exists=True, file_okay=False, help=f"{DATA_HELP} Repeat for each period."),
+        list[Path], typer.Option(help=f"{DATA_HELP} Repeat for each period.")
     ],
     output_directory: Annotated[Path, typer.Option(file_okay=False)] = Path("trained-model"),
     null_runs: Annotated[
@@ -66,7 +65,7 @@ def train_model(
     ] = 1,
 ) -> None:
     """Evaluate the training procedure walk-forward, then fit and save a model."""
-    from sayso.training.history import load_history
+    from sayso.training.bar_files import load_history
     from sayso.training.train import train_and_save_model
 
     with _exit_on_data_error():
@@ -80,7 +79,7 @@ def train_model(
 
 
 def run_backtest(
-    data_directory: Annotated[Path, typer.Option(exists=True, file_okay=False, help=DATA_HELP)],
+    data_directory: Annotated[Path, typer.Option(help=DATA_HELP)],
     start: Annotated[
         datetime | None,
         typer.Option(formats=DATE_FORMATS, help="Earlier sessions serve only as history."),
@@ -93,7 +92,7 @@ def run_backtest(
 ) -> None:
     """Replay recorded bars through the engine and compare its proposals with random entries."""
     from sayso.training.backtest import backtest_model
-    from sayso.training.history import load_history
+    from sayso.training.bar_files import load_history
     from sayso.training.metrics import compute_metrics
     from sayso.training.report import render_report
 

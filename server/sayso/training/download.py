@@ -4,15 +4,14 @@ from collections.abc import Sequence
 from datetime import date
 from pathlib import Path
 
-import pandas as pd
 from tenacity import Retrying, retry_if_exception_type, stop_after_attempt, wait_fixed
 from tqdm import tqdm
 
 from sayso.core.clock import get_new_york_date
 from sayso.market_data.provider import MarketDataError, MarketDataProvider
 from sayso.market_data.types import Bar, Timeframe, TradingDay
+from sayso.training.bar_files import write_bars
 from sayso.training.errors import HistoryError
-from sayso.training.history import BAR_FIELDS
 
 # Ten sessions with their extended hours fit in one page, so a retry repeats a single request.
 SESSIONS_PER_REQUEST = 10
@@ -57,16 +56,6 @@ def download_history(
         write_bars(path, bars)
         written_paths.append(path)
     return written_paths
-
-
-def write_bars(path: Path, bars: Sequence[Bar]) -> None:
-    records = [(bar.starts_at, bar.open, bar.high, bar.low, bar.close, bar.volume) for bar in bars]
-    frame = pd.DataFrame(records, columns=["timestamp", *BAR_FIELDS])
-    frame.insert(0, "symbol", path.stem)
-    # An interrupted write must not leave a file that the next run would keep.
-    partial_path = path.with_suffix(".partial")
-    frame.to_parquet(partial_path, index=False)
-    partial_path.replace(path)
 
 
 def _fetch_regular_bars(

@@ -5,13 +5,15 @@ from datetime import date
 
 import numpy as np
 import pandas as pd
+from scipy import stats
 from sklearn.metrics import brier_score_loss, roc_auc_score
 
 from sayso.engine.bars import BoolArray, FloatArray
+from sayso.engine.context import MIN_DAILY_BAR_COUNT
+from sayso.engine.outcome import HOLDING_SESSION_COUNT
 from sayso.training.errors import HistoryError
 
 CALIBRATION_BIN_COUNT = 10
-RESAMPLE_COUNT = 2000
 SIMULATION_COUNT = 200
 
 Interval = tuple[float, float]
@@ -62,8 +64,9 @@ def compute_metrics(evaluation: Evaluation) -> Metrics:
     if len(candidates) < CALIBRATION_BIN_COUNT or proposals.empty:
         raise HistoryError(
             f"Too few results to evaluate: candidate_count={len(candidates)}, "
-            f"proposal_count={len(proposals)}. A symbol needs 40 sessions of history before a "
-            "candidate, and 5 sessions for its outcome."
+            f"proposal_count={len(proposals)}. A symbol needs {MIN_DAILY_BAR_COUNT} sessions of "
+            f"history in one-minute bars before a candidate, and {HOLDING_SESSION_COUNT} sessions "
+            "for its outcome."
         )
     confidences = candidates["confidence"].to_numpy()
     wins = (candidates["net_r"] > 0).to_numpy()
@@ -75,7 +78,9 @@ def compute_metrics(evaluation: Evaluation) -> Metrics:
         mean_net_r=_round_figure(mean_net_r),
         random_entry_mean_net_r=_round_figure(random_mean_net_r),
         excess_r=_round_figure(mean_net_r - random_mean_net_r),
-        excess_r_confidence_interval=bootstrap_excess_r(proposals, evaluation.random_entries),
+        excess_r_confidence_interval=compute_excess_r_interval(
+            proposals, evaluation.random_entries
+        ),
         candidate_count=len(candidates),
         calibration_error=_round_figure(compute_calibration_error(confidences, wins)),
         perfect_calibration_error_interval=_simulate_perfect_calibration(confidences),
@@ -89,7 +94,9 @@ def compute_calibration_bins(
     confidences: FloatArray, wins: BoolArray
 ) -> tuple[FloatArray, FloatArray]:
     """The mean confidence and the win rate of each equal-count bin."""
-    bins = np.array_split(np.argsort(confidences, kind="stable"), CALIBRATION_BIN_COUNT)
+    # Many candidates share a confidence. Left in date order, they would make each bin a period.
+    tie_breakers = np.random.default_rng(0).permutation(len(confidences))
+    bins = np.array_split(np.lexsort((tie_breakers, confidences)), CALIBRATION_BIN_COUNT)
     return (
         np.array([confidences[indexes].mean() for indexes in bins]),
         np.array([wins[indexes].mean() for indexes in bins]),
@@ -101,31 +108,33 @@ def compute_calibration_error(confidences: FloatArray, wins: BoolArray) -> float
     return float(np.abs(mean_confidences - win_rates).mean())
 
 
-def bootstrap_excess_r(proposals: pd.DataFrame, random_entries: pd.DataFrame) -> Interval | None:
-    """The 95% interval of excess R. It resamples whole months, because trades overlap in time."""
-    proposal_totals = _sum_by_month(proposals)
-    if len(proposal_totals) < 2:
+def compute_excess_r_interval(
+    proposals: pd.DataFrame, random_entries: pd.DataFrame
+) -> Interval | None:
+    """The 95% interval of excess R, clustered by month because trades overlap in time.
+
+    It uses Student's t distribution, because a bootstrap of a few months is far too narrow.
+    """
+    proposal_errors = _compute_monthly_errors(proposals)
+    if len(proposal_errors) < 2:
         return None
-    totals = pd.concat([proposal_totals, _sum_by_month(random_entries)], axis=1).fillna(0)
-    months = np.random.default_rng(0).integers(len(totals), size=(RESAMPLE_COUNT, len(totals)))
-    samples = totals.to_numpy()[months].sum(axis=1)
-    has_trades = (samples[:, [1, 3]] > 0).all(axis=1)
-    proposal_r, proposal_count, random_r, random_count = samples[has_trades].T
-    return _compute_central_interval(proposal_r / proposal_count - random_r / random_count)
+    errors = proposal_errors.sub(_compute_monthly_errors(random_entries), fill_value=0)
+    standard_error = np.sqrt(len(errors)) * errors.std()
+    margin = stats.t.ppf(0.975, df=len(errors) - 1) * standard_error
+    excess_r = proposals["net_r"].mean() - random_entries["net_r"].mean()
+    return _round_figure(excess_r - margin), _round_figure(excess_r + margin)
 
 
-def _sum_by_month(trades: pd.DataFrame) -> pd.DataFrame:
-    return trades.groupby(trades["session_date"].dt.to_period("M"))["net_r"].agg(["sum", "count"])
+def _compute_monthly_errors(trades: pd.DataFrame) -> "pd.Series[float]":
+    """Each month's contribution to the sampling error of the mean net R."""
+    errors: pd.Series[float] = (trades["net_r"] - trades["net_r"].mean()) / len(trades)
+    return errors.groupby(trades["session_date"].dt.to_period("M")).sum()
 
 
 def _simulate_perfect_calibration(confidences: FloatArray) -> Interval:
     draws = np.random.default_rng(0).random((SIMULATION_COUNT, len(confidences)))
     errors = [compute_calibration_error(confidences, draw < confidences) for draw in draws]
-    return _compute_central_interval(np.array(errors))
-
-
-def _compute_central_interval(samples: FloatArray) -> Interval:
-    low, high = np.quantile(samples, [0.025, 0.975])
+    low, high = np.quantile(errors, [0.025, 0.975])
     return _round_figure(low), _round_figure(high)
 
 

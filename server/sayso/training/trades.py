@@ -34,7 +34,7 @@ def simulate_trade(
     period = slice(start, start + HOLDING_SESSION_COUNT * FULL_SESSION_MINUTES)
     bars = history.minutes
     opens, lows, closes = bars.open[row, period], bars.low[row, period], bars.close[row, period]
-    has_bar = (opens > 0) & (lows > 0) & (closes > 0)
+    has_bar = history.has_usable_bar[row, period].copy()
     if has_bar.reshape(-1, FULL_SESSION_MINUTES).any(axis=1).sum() < HOLDING_SESSION_COUNT:
         return math.nan
 

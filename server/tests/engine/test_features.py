@@ -61,3 +61,18 @@ def test_missing_spy_bar_uses_its_previous_close():
 
 def test_market_features_are_absent_without_spy():
     assert "market_trend_percent" not in get_features(create_breakout_session())
+
+
+def test_spike_in_spy_is_not_reported_as_a_market_move():
+    session = create_breakout_session(["AAPL", "SPY"])
+    set_price(session.minutes, np.s_[1, 29:31], 120)
+
+    assert "market_day_change_percent" not in get_features(session)
+
+
+def test_bad_print_in_a_daily_bar_does_not_widen_the_stop():
+    daily_bars = create_daily_bars()
+    daily_bars.low[0, -6] = 1
+    daily_bars.high[0, -9] = 200
+
+    assert get_features(create_breakout_session(), daily_bars)["stop_price"] == 97.3

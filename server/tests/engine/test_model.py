@@ -42,3 +42,18 @@ def test_saved_model_scores_the_same_after_loading(tmp_path):
     save_model(load_model(), tmp_path, training={})
 
     assert score_features(load_model(tmp_path), candidate.features) == candidate.confidence
+
+
+@pytest.mark.parametrize(
+    ("name", "direction"),
+    [("trend_atr", 1), ("three_day_change_atr", -1), ("vwap_distance_atr", -1)],
+)
+def test_input_acts_in_the_direction_that_its_factor_label_states(name, direction):
+    features = create_candidate().features
+
+    confidences = [
+        score_features(load_model(), features | {name: direction * value})
+        for value in np.linspace(-5, 5, 201)
+    ]
+
+    assert confidences == sorted(confidences)

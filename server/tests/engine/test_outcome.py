@@ -76,3 +76,7 @@ def test_outcome_is_final():
 
 def test_symbol_that_never_trades_has_no_outcome():
     assert follow_trade([], FIFTH_CLOSE_AT) == TradeProgress()
+
+
+def test_bar_with_a_zero_price_does_not_trigger_the_stop():
+    assert follow_trade([create_bar(3, 100), create_bar(4, 0)]).outcome is None

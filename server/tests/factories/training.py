@@ -7,7 +7,7 @@ import pandas as pd
 
 from sayso.engine.bars import ONE_MINUTE, BarMatrix
 from sayso.market_data.types import Bar
-from sayso.training.download import write_bars
+from sayso.training.bar_files import write_bars
 from sayso.training.fitting import MONOTONE_CONSTRAINTS
 from sayso.training.history import FULL_SESSION_MINUTES, MarketHistory
 

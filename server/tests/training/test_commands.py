@@ -56,6 +56,17 @@ def test_backtest_explains_that_the_history_is_too_short(tmp_path):
     assert "needs 40 sessions of history" in result.stderr
 
 
+@pytest.mark.parametrize(
+    ("name", "expected_problem"),
+    [("absent", "is not a directory"), ("", "has no .parquet file with regular-hours bars")],
+)
+def test_backtest_reports_a_wrong_directory_in_one_line(tmp_path, name, expected_problem):
+    result = run_command("backtest", "--data-directory", tmp_path / name, "--json")
+
+    assert result.exit_code == 1
+    assert result.stderr == f"Error: {tmp_path / name} {expected_problem}\n"
+
+
 def test_train_refuses_overlapping_periods(data_directory):
     result = run_command("train", *["--data-directory", data_directory] * 2)
 

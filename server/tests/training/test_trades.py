@@ -53,3 +53,10 @@ def test_stopped_trade_has_no_result_when_the_data_ends_within_five_sessions(his
     set_price(history.minutes, np.s_[0, 3 * 390 :], 95)
 
     assert math.isnan(simulate_entry(history, session_index=2))
+
+
+@pytest.mark.parametrize("price", [0, np.inf])
+def test_bar_with_an_impossible_price_is_not_an_exit(history, price):
+    set_price(history.minutes, np.s_[0, 5 * 390 - 1], price)
+
+    assert simulate_entry(history) == pytest.approx(-0.01)
