@@ -66,7 +66,7 @@ test('does not refetch in a loop while a single endpoint is unreachable', async 
   const api = await launchUnverified();
   const previousRequestCount = api.getRequests('GET /me').length;
   api.setRoutes({
-    'GET /me': failWithNetworkError,
+    'GET /me': () => new Promise((_, reject) => setTimeout(reject, 50)),
     'GET /broker/connections': respondAfter(100, createConnectionList()),
   });
 
