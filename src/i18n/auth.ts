@@ -10,7 +10,7 @@ export const authText = {
   signInTitle: 'Sign in to Sayso',
   signUp: 'Create account',
   signUpTitle: 'Create your account',
-  signUpAgreement: 'By creating an account you accept:',
+  signUpAgreement: 'By continuing you accept:',
   forgotPassword: 'Forgot password',
   backToSignIn: 'Back to sign in',
   requestResetTitle: 'Reset your password',

@@ -34,8 +34,8 @@ export const commonText = {
   tomorrowAt: (time: string) => `tomorrow at ${time}`,
   weekdayAt: (weekday: string, time: string) => `${weekday} at ${time}`,
   justNow: 'just now',
-  secondsAgo: (count: number) => `${count}\u00A0s ago`,
-  minutesAgo: (count: number) => `${count}\u00A0min ago`,
-  hoursAgo: (count: number) => `${count}\u00A0h ago`,
+  secondsAgo: (count: number) => `${count}\u00A0s\u00A0ago`,
+  minutesAgo: (count: number) => `${count}\u00A0min\u00A0ago`,
+  hoursAgo: (count: number) => `${count}\u00A0h\u00A0ago`,
   daysAgo: (count: number) => `${formatCount(count, 'day')} ago`,
 };

@@ -49,7 +49,7 @@ export const storyText = {
   appName: 'Sayso',
   headline: (decisionCount: number) =>
     decisionCount === 0
-      ? 'Watching the market.\nNo calls yet.'
+      ? 'Watching the market.\nNo decisions yet.'
       : `${formatCount(decisionCount, 'proposal')}.\nI had the last word.`,
   approved: 'approved',
   skipped: 'skipped',

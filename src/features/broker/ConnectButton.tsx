@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { TradingMode } from '@/api/types';
-import { Button, ConfirmDialog } from '@/components';
+import { Button, ConfirmDialog, ModeBadge } from '@/components';
 import { brokerText } from '@/i18n/broker';
 
 import type { LiveBlock } from './find-live-block';
@@ -45,6 +45,7 @@ export function ConnectButton({ mode, liveBlock, disabled, loading, onConnect }:
       <ConfirmDialog
         {...brokerText.liveConfirmation}
         visible={isConfirming}
+        badge={<ModeBadge mode="live" />}
         onConfirm={confirmLiveMode}
         onCancel={() => setIsConfirming(false)}
       />

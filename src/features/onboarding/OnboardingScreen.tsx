@@ -34,6 +34,11 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>) 
     pagerRef.current?.scrollTo({ x: (slideIndex + 1) * width, animated: !isMotionReduced });
   }
 
+  // The scroll offset does not follow a change of width, as when a phone unfolds.
+  function alignCurrentSlide() {
+    pagerRef.current?.scrollTo({ x: slideIndex * width, animated: false });
+  }
+
   return (
     <Screen
       scrollable={false}
@@ -57,6 +62,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>) 
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
+        onContentSizeChange={alignCurrentSlide}
         scrollEventThrottle={16}
         onScroll={(event) => setSlideIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >

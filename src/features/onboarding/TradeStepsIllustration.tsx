@@ -15,7 +15,7 @@ const STEPS = [
     subtitle: text.proposalDetail,
     tone: 'accent',
     iconPath: 'M1-9l-8 11h7l-1 7 8-11h-7z',
-    transform: 'translate(22 40) rotate(-3)',
+    transform: 'translate(22 34) rotate(-3)',
   },
   {
     title: text.approval,
@@ -29,7 +29,7 @@ const STEPS = [
     subtitle: text.stopLocation,
     tone: 'gain',
     iconPath: 'M0-9l7 3v6c0 5-7 9-7 9s-7-4-7-9v-6z',
-    transform: 'translate(30 202) rotate(-2)',
+    transform: 'translate(30 206) rotate(-2)',
   },
 ] as const;
 

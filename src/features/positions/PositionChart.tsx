@@ -10,7 +10,6 @@ import {
 } from '@/components';
 import { commonText } from '@/i18n/common';
 import { positionsText } from '@/i18n/positions';
-import { formatMoney } from '@/lib/format-number';
 import { formatRecentTime } from '@/lib/format-time';
 import { type ChartRange, type Position, usePriceHistory } from '@/query/positions';
 import { getServerTime } from '@/stores/server-clock-store';

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: spacing.md,
-    marginHorizontal: -spacing.md,
+    marginHorizontal: -spacing.sm,
   },
   tier: { flexGrow: 1, width: '33%', alignItems: 'center' },
   tierXp: { marginTop: spacing.xs },

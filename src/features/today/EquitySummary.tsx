@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { getAmountColor, KeyFigure, PriceChart, SignedAmount, Skeleton } from '@/components';
 import { todayText } from '@/i18n/today';
-import { formatMoney } from '@/lib/format-number';
 import { formatRecentTime } from '@/lib/format-time';
 import { useBrokerAccount, useEquityHistory } from '@/query/broker';
 import { getServerTime } from '@/stores/server-clock-store';
@@ -53,7 +52,7 @@ export function EquitySummary({ connection }: Props) {
           prices={points.map((point) => point.equity)}
           height={CHART_HEIGHT}
           label={todayText.equityChart}
-          color={changeColor === 'text' ? 'accent' : changeColor}
+          color={changeColor === 'text' ? 'textSecondary' : changeColor}
           onScrub={setScrubIndex}
         />
       )}
