@@ -85,7 +85,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  scrollView: { borderTopWidth: sizes.border },
+  scrollView: { marginTop: -sizes.border, borderTopWidth: sizes.border },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
   footer: {
     borderTopWidth: sizes.border,
