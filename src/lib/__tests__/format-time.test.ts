@@ -20,9 +20,9 @@ test.each([
 
 test.each([
   [-200, 'just now'],
-  [4_000, '4\u00A0s ago'],
-  [150_000, '2\u00A0min ago'],
-  [7_200_000, '2\u00A0h ago'],
+  [4_000, '4\u00A0s\u00A0ago'],
+  [150_000, '2\u00A0min\u00A0ago'],
+  [7_200_000, '2\u00A0h\u00A0ago'],
   [90_000_000, '1 day ago'],
 ])('formatAge formats %d ms as %s', (elapsedMs, expected) => {
   expect(formatAge(elapsedMs)).toBe(expected);
