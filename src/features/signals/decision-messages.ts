@@ -1,9 +1,20 @@
-import { getErrorMessage, isOutcomeUnknown } from '@/api/errors';
+import { type ErrorCode, getErrorMessage, hasErrorCode, isOutcomeUnknown } from '@/api/errors';
 import type { Toast } from '@/components';
 import { signalsText } from '@/i18n/signals';
 import type { DecisionOutcome, DecisionRequest } from '@/query/signals';
 
 const { outcome: text } = signalsText;
+
+// OfflineBanner and BrokeragePrompt show these conditions, for exactly as long as they last.
+const CONNECTION_ERROR_CODES: ErrorCode[] = [
+  'brokerage_unreachable',
+  'brokerage_not_connected',
+  'reconnect_required',
+];
+
+export function isConnectionError(error: Error): boolean {
+  return CONNECTION_ERROR_CODES.some((code) => hasErrorCode(error, code));
+}
 
 /** Describes an order that has ended. Returns null for any other signal state. */
 export function describeOrderResult(
@@ -41,4 +52,11 @@ export function describeFailure(error: Error, { signal, decision }: DecisionRequ
     message: text.failed[decision](signal.symbol),
     detail: getErrorMessage(error),
   };
+}
+
+/** Omits the reason when the card returns with it in a banner. */
+export function createFailureToast(error: Error, request: DecisionRequest): Toast {
+  const toast = describeFailure(error, request);
+  const needsReason = isConnectionError(error) || isOutcomeUnknown(error);
+  return needsReason ? toast : { ...toast, detail: undefined };
 }

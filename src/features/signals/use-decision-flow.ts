@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { showToast } from '@/components';
 import { type Decision, type DecisionRequest, type Signal, useSendDecision } from '@/query/signals';
 
-import { describeApproval, describeFailure } from './decision-messages';
+import { createFailureToast, describeApproval } from './decision-messages';
 
 export function needsConfirmation(signal: Signal, decision: Decision): boolean {
   return decision === 'approve' && signal.mode === 'live';
@@ -24,7 +24,7 @@ export function useDecisionFlow(
       const toast = decision === 'approve' ? describeApproval(signal.symbol, outcome) : null;
       if (toast) showToast(toast);
     },
-    onError: (error, request) => showToast(describeFailure(error, request)),
+    onError: (error, request) => showToast(createFailureToast(error, request)),
   });
 
   // A tapped push opens another proposal beneath the sheet, which would appear to confirm that one.
