@@ -1,13 +1,14 @@
 """Turns a user's approval into one order. This is the only code that buys."""
 
 import uuid
-from concurrent.futures import Future, ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
+from decimal import Decimal
 
 from sqlalchemy.orm import Session
 
 from sayso.billing.live_access import require_live_trading
-from sayso.broker.account_state import AccountState, fetch_account_state
+from sayso.broker.account_state import fetch_account_state
 from sayso.broker.api_errors import (
     BrokerageNotConnectedError,
     BrokerageUnreachableError,
@@ -94,6 +95,7 @@ def check_request(
     connection: BrokerConnection,
     request: ApprovalRequest,
 ) -> None:
+    now = runtime.clock.get_time()
     if connection.status is ConnectionStatus.REVOKED:
         raise BrokerageNotConnectedError
     if connection.status is ConnectionStatus.ERROR:
@@ -101,9 +103,11 @@ def check_request(
     if request.qty and request.qty > signal.qty:
         raise QuantityTooLargeError(field="qty")
     if connection.mode is TradingMode.LIVE:
-        require_live_trading(session, runtime.settings, user, runtime.clock.get_time())
+        require_live_trading(session, runtime.settings, user, now)
         if not request.live_confirmed:
             raise LiveConfirmationRequiredError
+    if block := find_approval_block(session, signal, now):
+        raise BlockedError(block)
 
 
 def claim_signal(
@@ -114,25 +118,15 @@ def claim_signal(
     requested_qty: int,
     deadline: datetime,
 ) -> Order | None:
-    """Check the limits, market and account, then commit the approval with its unsent order.
+    """Check the market and the account, then commit the approval with its unsent order.
 
     Return None if the signal was withdrawn, here or by another request.
     """
     now = runtime.clock.get_time()
-    # The reads and the queries overlap, which is safe because the lock keeps reconciliation out.
-    with ThreadPoolExecutor() as executor:
-        account_read = executor.submit(
-            lambda: fetch_account_state(create_trading_client(runtime, connection))
-        )
-        price_read = executor.submit(fetch_prices, runtime, [signal.symbol])
-        block = find_approval_block(session, signal, now)
-        exposure = load_exposures(session, [connection.id], now)[connection.id]
-        recent_cost = sum_purchase_costs(session, connection.id, now - CONFIRMATION_DELAY)
-        session.commit()
-    if block:
-        raise BlockedError(block)
-    record_account_read(runtime, session, connection, account_read)
-    price = price_read.result().get(signal.symbol)
+    exposure = load_exposures(session, [connection.id], now)[connection.id]
+    recent_cost = sum_purchase_costs(session, connection.id, now - CONFIRMATION_DELAY)
+    session.commit()
+    price = refresh_account_and_fetch_price(runtime, session, connection, signal.symbol)
     market = get_market_status(runtime)
     now = market.at
     if not market.is_open:
@@ -173,20 +167,26 @@ def announce_reduced_quantity(
     add_signal_push(session, signal.user_id, signal.id, title, signal.reason, now)
 
 
-def record_account_read(
-    runtime: Runtime, session: Session, connection: BrokerConnection, read: Future[AccountState]
-) -> None:
+def refresh_account_and_fetch_price(
+    runtime: Runtime, session: Session, connection: BrokerConnection, symbol: str
+) -> Decimal | None:
+    """Make all four reads concurrently, so that they take one round trip."""
+    with ThreadPoolExecutor() as executor:
+        prices = executor.submit(fetch_prices, runtime, [symbol])
+        try:
+            account_state = fetch_account_state(create_trading_client(runtime, connection))
+        except BrokerError as error:
+            record_broker_error(session, connection, error, runtime.clock.get_time())
+            session.commit()
+            is_unauthorized = isinstance(error, BrokerUnauthorizedError)
+            raise (
+                ReconnectRequiredError if is_unauthorized else BrokerageUnreachableError
+            ) from error
     now = runtime.clock.get_time()
-    try:
-        account_state = read.result()
-    except BrokerError as error:
-        record_broker_error(session, connection, error, now)
-        session.commit()
-        is_unauthorized = isinstance(error, BrokerUnauthorizedError)
-        raise (ReconnectRequiredError if is_unauthorized else BrokerageUnreachableError) from error
     store_account_snapshot(connection, *account_state, now)
     record_broker_success(session, connection, now)
     session.commit()
+    return prices.result().get(symbol)
 
 
 def load_outcome(session: Session, signal: Signal, now: datetime) -> ApprovalOutcome:
