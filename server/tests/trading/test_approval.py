@@ -11,6 +11,8 @@ from sayso.market_data.provider import MarketDataError
 from sayso.signals.decisions import skip_signal
 from sayso.signals.errors import SignalAlreadyDecidedError
 from sayso.trading.errors import InsufficientCashError, OrderInProgressError, PriceUnavailableError
+from sayso.trading.limits.blocks import BlockedError
+from sayso.trading.limits.halt import set_buying_halted
 from tests.trading.driver import EVENING
 
 
@@ -306,3 +308,12 @@ def test_signal_that_is_skipped_during_the_reads_is_not_bought(driver, fake_brok
         driver.approve_signal(signal)
 
     assert driver.count_requests("writes") == 0
+
+
+def test_limit_is_reported_in_preference_to_a_brokerage_outage(driver, session, fake_broker):
+    set_buying_halted(session, is_halted=True)
+    session.commit()
+    fake_broker.add_fault("unreachable", count=None)
+
+    with pytest.raises(BlockedError):
+        driver.approve_signal()
