@@ -8,7 +8,6 @@ from sqlalchemy import select
 
 from benchmarks.seeding.users import create_trader
 from benchmarks.sockets import open_sockets
-from dev.config import LOOPBACK_HOST
 from sayso.core.task_queue import TaskCall
 from sayso.event_log.models import LogEvent
 from sayso.notifications.models import OutboxPush
@@ -17,7 +16,6 @@ from tests.factories.signals import create_candidate
 from tests.factories.users import create_device, create_session_token
 from tests.order_safety.deployment import call_simultaneously
 from tests.support.polling import wait_until
-from tests.support.ports import find_free_port
 
 USER_COUNT = 6
 EXPECTED_RESULT = {
@@ -33,13 +31,12 @@ EXPECTED_RESULT = {
 
 @pytest.fixture(params=[1, 2], ids=["one of each", "two of each"])
 def api_urls(request, deployment):
-    ports = [find_free_port() for _ in range(request.param)]
-    call_simultaneously(deployment.stack.start_api, ports)
-    for _ in ports:
+    for _ in range(request.param):
         deployment.stack.start_worker()
     deployment.stack.start_beat()
-    assert wait_until(lambda: deployment.count_idle_workers() == len(ports))
-    return [f"http://{LOOPBACK_HOST}:{port}" for port in ports]
+    deployment.start_apis(request.param)
+    assert wait_until(lambda: deployment.count_idle_workers() == request.param)
+    return deployment.api_urls
 
 
 @pytest.fixture
