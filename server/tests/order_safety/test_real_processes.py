@@ -11,6 +11,8 @@ from tests.order_safety.deployment import TIMEOUT_SECONDS, Deployment, Trader, c
 from tests.support import polling
 from tests.support.ports import find_free_port
 
+pytestmark = pytest.mark.xdist_group("real_processes")
+
 FILLED_ENTRY = ("buy", "market", "filled")
 WORKING_STOP = ("sell", "stop", "new")
 # More than the database pools of both API processes hold.

@@ -17,6 +17,8 @@ from tests.factories.users import create_device, create_session_token
 from tests.order_safety.deployment import call_simultaneously
 from tests.support.polling import wait_until
 
+pytestmark = pytest.mark.xdist_group("real_processes")
+
 USER_COUNT = 6
 EXPECTED_RESULT = {
     "orders": [

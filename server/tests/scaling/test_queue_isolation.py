@@ -18,6 +18,8 @@ from tests.factories.signals import create_candidate, create_signal
 from tests.factories.users import create_user
 from tests.support.polling import wait_until
 
+pytestmark = pytest.mark.xdist_group("real_processes")
+
 BATCH_COUNT = 2 * WORKER_THREAD_COUNT
 
 
